@@ -1,0 +1,34 @@
+const shared = { moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' } };
+
+// Whatever touches React Native runs once for each phone. Pure logic runs once.
+const PHONE_TESTS =
+  '<rootDir>/test/{acceptance,app,components,hooks,services/device}/**/*.test.ts?(x)';
+
+function phoneProject(platform) {
+  return {
+    ...shared,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
+    testMatch: [PHONE_TESTS],
+  };
+}
+
+process.env.TZ = 'Europe/Rome';
+
+module.exports = {
+  // The first screen test of a cold run compiles the whole app.
+  testTimeout: 240_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      ...shared,
+      displayName: 'logic',
+      testMatch: ['<rootDir>/test/{constants,locales,scripts,services,utils}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/services/device/'],
+    },
+    phoneProject('ios'),
+    phoneProject('android'),
+  ],
+};
