@@ -1,0 +1,5 @@
+export const SEARCH_DEBOUNCE_MS = 200;
+export const MAX_QUERY_LENGTH = 120;
+/** Below this, a code or a leaflet search would match most of the catalogue. */
+export const MIN_QUERY_LENGTH = 3;
+export const PAGE_SIZE = 50;

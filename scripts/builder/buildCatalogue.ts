@@ -1,0 +1,54 @@
+import { mkdirSync, renameSync, rmSync, statSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { nodeDatabase, openCatalogueFile } from '@/scripts/support/nodeDatabase';
+import { openCatalogue } from '@/services/catalogue/catalogue';
+import { carryOverWithdrawn } from './carryOver';
+import type { Dataset, Progress } from './dataset';
+import { readDataset } from './readDataset';
+import { formatCoverage, measureCoverage } from './report';
+import { writeCatalogue } from './write/writeCatalogue';
+
+interface BuildOptions {
+  from: string;
+  out: string;
+  previous?: string;
+}
+
+/** Builds beside `out` and renames, so that a failure leaves the earlier catalogue untouched. */
+async function replaceFile(out: string, dataset: Dataset, progress?: Progress) {
+  const draft = `${out}.${process.pid}.tmp`;
+  mkdirSync(path.dirname(out), { recursive: true });
+  const sqlite = new Sqlite(draft);
+  try {
+    writeCatalogue(sqlite, dataset, progress);
+    const coverage = await measureCoverage(await openCatalogue(nodeDatabase(sqlite)));
+    sqlite.close();
+    renameSync(draft, out);
+    return coverage;
+  } finally {
+    sqlite.close();
+    rmSync(draft, { force: true });
+  }
+}
+
+/** Turns a dataset folder into a catalogue file, and returns the report. */
+export async function buildCatalogue(
+  { from, out, previous }: BuildOptions,
+  progress?: Progress,
+): Promise<string> {
+  const earlier = previous === undefined ? null : await openCatalogueFile(previous);
+  const dataset = readDataset(from, progress);
+  if (earlier) {
+    await carryOverWithdrawn(earlier, dataset);
+    await earlier.database.close();
+  }
+
+  const coverage = await replaceFile(out, dataset, progress);
+  const megabytes = (statSync(out).size / 1e6).toFixed(1);
+  return [
+    `Built ${out}: ${megabytes} MB, data updated to ${dataset.meta.dataDate}`,
+    ...formatCoverage(coverage),
+    ...[...dataset.warnings].map((warning) => `Warning: ${warning}`),
+  ].join('\n');
+}

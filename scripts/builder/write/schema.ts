@@ -1,0 +1,66 @@
+// Flags are 0, 1 or NULL for "not known". Row ids are in display order.
+export const TABLES = `
+CREATE TABLE medicines (
+  id INTEGER PRIMARY KEY,
+  aic TEXT NOT NULL,
+  category TEXT NOT NULL,
+  formFamily TEXT,
+  prescriptionType TEXT,
+  prescriptionForm TEXT,
+  glutenFree INTEGER,
+  lactoseFree INTEGER,
+  narcotic INTEGER,
+  doping INTEGER,
+  hospital INTEGER,
+  blackTriangle INTEGER,
+  ssnReimbursed INTEGER,
+  marketed INTEGER NOT NULL,
+  suspended INTEGER NOT NULL,
+  shortage TEXT,
+  name TEXT NOT NULL,
+  pack TEXT NOT NULL,
+  form TEXT,
+  manufacturerId INTEGER,
+  compositionId INTEGER NOT NULL,
+  groupId TEXT,
+  atcCode TEXT,
+  type TEXT,
+  class TEXT,
+  priceCents INTEGER,
+  priceDate TEXT,
+  referencePriceCents INTEGER,
+  remark TEXT,
+  storage TEXT,
+  shelfLife TEXT,
+  leafletId INTEGER,
+  pharmacologyId INTEGER,
+  leafletLinkId INTEGER,
+  pharmacologyLinkId INTEGER
+);
+CREATE TABLE barcodes (medicineId INTEGER, gtin TEXT, PRIMARY KEY (medicineId, gtin)) WITHOUT ROWID;
+CREATE TABLE manufacturers (id INTEGER PRIMARY KEY, name TEXT NOT NULL, phone TEXT, email TEXT, web TEXT);
+CREATE TABLE equivalenceGroups (id TEXT PRIMARY KEY, label TEXT NOT NULL) WITHOUT ROWID;
+CREATE TABLE atcNodes (code TEXT PRIMARY KEY, label TEXT) WITHOUT ROWID;
+CREATE TABLE links (id INTEGER PRIMARY KEY, url TEXT NOT NULL);
+
+-- A composition is a list of ingredients, shared by all the packs that have it.
+CREATE TABLE compositions (id INTEGER PRIMARY KEY, ingredients TEXT NOT NULL);
+
+CREATE TABLE notes (id INTEGER PRIMARY KEY, number TEXT NOT NULL, source TEXT, text TEXT NOT NULL);
+CREATE TABLE medicineNotes (
+  medicineId INTEGER, noteId INTEGER, isByIngredient INTEGER NOT NULL, PRIMARY KEY (medicineId, noteId)
+) WITHOUT ROWID;
+
+-- Its text is already tokenized, by utils/searchTokens.
+CREATE VIRTUAL TABLE medicineWords USING fts5(
+  lead, name, pack, ingredients,
+  content='', columnsize=0, detail=column, prefix='1 2 3', tokenize="ascii tokenchars '.'"
+);
+CREATE VIRTUAL TABLE spellings USING fts5(word, tokenize='trigram');
+`;
+
+export const INDEXES = `
+CREATE UNIQUE INDEX medicinesByCode ON medicines (aic);
+INSERT INTO medicineWords (medicineWords) VALUES ('optimize');
+INSERT INTO spellings (spellings) VALUES ('optimize');
+`;

@@ -1,0 +1,31 @@
+import type Sqlite from 'better-sqlite3';
+import { leadToken } from '@/services/catalogue/matchExpressions';
+import { MIN_SPELLED_LENGTH, padForTrigrams } from '@/services/catalogue/suggestions';
+import { indexTokens, isNumber } from '@/utils/searchTokens';
+import type { NumberedPack } from './displayOrder';
+import { inserter } from './inserter';
+
+export function writeSearchIndex(sqlite: Sqlite.Database, packs: NumberedPack[]): void {
+  const insertWords = inserter(sqlite, 'medicineWords', ['rowid']);
+  const insertSpelling = inserter(sqlite, 'spellings');
+  const vocabulary = new Set<string>();
+
+  for (const pack of packs) {
+    const name = indexTokens(pack.name);
+    const ingredients = indexTokens(pack.ingredients.join(' '));
+    insertWords({
+      rowid: BigInt(pack.id),
+      lead: leadToken(pack.name),
+      name: name.join(' '),
+      pack: indexTokens(pack.pack).join(' '),
+      ingredients: ingredients.join(' '),
+    });
+    for (const word of [...name, ...ingredients]) vocabulary.add(word);
+  }
+
+  for (const word of vocabulary) {
+    if (!isNumber(word) && word.length >= MIN_SPELLED_LENGTH) {
+      insertSpelling({ word: padForTrigrams(word) });
+    }
+  }
+}

@@ -1,0 +1,40 @@
+import type Sqlite from 'better-sqlite3';
+import { isParapharmacy } from '@/constants/vocabulary';
+import type { Dataset, Progress } from '@/scripts/builder/dataset';
+import { SCHEMA_VERSION, type CatalogueSeal } from '@/services/catalogue/catalogue';
+import { numberInDisplayOrder, type NumberedPack } from './displayOrder';
+import { writeMedicines } from './medicines';
+import { writeNotes } from './notes';
+import { INDEXES, TABLES } from './schema';
+import { writeSearchIndex } from './searchIndex';
+
+/** Made after the VACUUM, the seal takes the file's last page. */
+function writeSeal(sqlite: Sqlite.Database, { meta }: Dataset, packs: NumberedPack[]): void {
+  const parapharmacy = packs.filter((pack) => isParapharmacy(pack.category));
+  const seal: CatalogueSeal = {
+    meta,
+    parapharmacyIds: { first: parapharmacy.at(0)?.id ?? 0, last: parapharmacy.at(-1)?.id ?? 0 },
+  };
+  sqlite.pragma(`user_version = ${SCHEMA_VERSION}`);
+  sqlite.exec('CREATE TABLE seal (json TEXT NOT NULL)');
+  sqlite.prepare('INSERT INTO seal VALUES (?)').run(JSON.stringify(seal));
+}
+
+export function writeCatalogue(
+  sqlite: Sqlite.Database,
+  dataset: Dataset,
+  progress: Progress = () => {},
+): void {
+  const packs = numberInDisplayOrder(dataset.packs.values());
+  sqlite.transaction(() => {
+    sqlite.exec(TABLES);
+    progress('Writing packs');
+    writeMedicines(sqlite, dataset, packs);
+    writeNotes(sqlite, dataset, packs);
+    progress('Indexing');
+    writeSearchIndex(sqlite, packs);
+    sqlite.exec(INDEXES);
+  })();
+  sqlite.exec('VACUUM');
+  writeSeal(sqlite, dataset, packs);
+}

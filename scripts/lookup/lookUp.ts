@@ -1,0 +1,42 @@
+import { MAX_QUERY_LENGTH } from '@/constants/limits';
+import { InputError } from '@/scripts/support/command';
+import type { Catalogue } from '@/services/catalogue/catalogue';
+import { countListing, readPage } from '@/services/catalogue/listing';
+import type { MedicineSummary } from '@/services/catalogue/medicine';
+import { SEARCH_MODES, searchListing, type Query } from '@/services/catalogue/search';
+import { suggest } from '@/services/catalogue/suggestions';
+
+export const LOOKUP_MODES = [...SEARCH_MODES] as const;
+type LookupMode = (typeof LOOKUP_MODES)[number];
+
+function answer(medicines: MedicineSummary[], total: number, suggestions: string[] = []) {
+  return {
+    total,
+    medicines: medicines.map(({ aic, name, pack, priceCents, marketed }) => ({
+      aic,
+      name,
+      pack,
+      priceCents,
+      marketed,
+    })),
+    suggestions,
+  };
+}
+
+export async function lookUpSearch(catalogue: Catalogue, query: Query) {
+  if (query.text.length > MAX_QUERY_LENGTH) {
+    throw new InputError(`A search takes ${MAX_QUERY_LENGTH} characters at most.`);
+  }
+  const listing = searchListing(query);
+  const { medicines } = await readPage(catalogue, listing);
+  if (medicines.length > 0) return answer(medicines, await countListing(catalogue, listing));
+
+  const { spellings } = await suggest(catalogue, query);
+  const suggestions = spellings.map((offer) => offer.query.text);
+  return answer([], 0, suggestions);
+}
+
+export function lookUp(catalogue: Catalogue, mode: LookupMode, words: string[]): Promise<object> {
+  const text = words.join(' ');
+  return lookUpSearch(catalogue, { mode, text });
+}

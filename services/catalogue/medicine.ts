@@ -1,0 +1,63 @@
+import type {
+  Category,
+  FormFamily,
+  PrescriptionForm,
+  PrescriptionType,
+} from '@/constants/vocabulary';
+
+// Throughout, null means "not known", never "no". Dates are YYYY-MM-DD.
+
+export interface Shortage {
+  since: string;
+  expectedEnd: string | null;
+  reason: string | null;
+}
+
+/** What a row in a list shows of one pack. */
+export interface MedicineSummary {
+  /** Changes with each dataset: anything that is stored is keyed by `aic`. */
+  id: number;
+  aic: string;
+  name: string;
+  pack: string;
+  category: Category;
+  form: string | null;
+  formFamily: FormFamily | null;
+  manufacturer: string | null;
+  priceCents: number | null;
+  referencePriceCents: number | null;
+  remark: string | null;
+  marketed: boolean;
+  suspended: boolean;
+  shortage: Shortage | null;
+  hospital: boolean | null;
+  narcotic: boolean | null;
+  doping: boolean | null;
+  blackTriangle: boolean | null;
+  glutenFree: boolean | null;
+  lactoseFree: boolean | null;
+}
+
+/** The whole sheet of one pack. */
+export interface Medicine extends MedicineSummary {
+  manufacturerId: number | null;
+  ingredients: string[];
+  barcodes: string[];
+  priceDate: string | null;
+  groupId: string | null;
+  groupLabel: string | null;
+  atcCode: string | null;
+  atcLabel: string | null;
+  type: string | null;
+  class: string | null;
+  prescriptionType: PrescriptionType | null;
+  prescriptionForm: PrescriptionForm | null;
+  ssnReimbursed: boolean | null;
+  storage: string | null;
+  shelfLife: string | null;
+  notes: { number: string; isByIngredient: boolean }[];
+  leafletId: number | null;
+  pharmacologyId: number | null;
+  leafletUrl: string | null;
+  pharmacologyUrl: string | null;
+}
