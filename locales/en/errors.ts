@@ -1,0 +1,10 @@
+export const errors = {
+  catalogueTitle: 'The catalogue could not be opened',
+  catalogueHint: 'Check that the phone has free space. If it happens again, update the app.',
+  crashTitle: 'Something went wrong',
+  crashHint: 'What you saved is still on this phone.',
+  notFoundHeader: 'Not found',
+  notFoundTitle: 'There is nothing at this address',
+  notFoundHint: 'The link may be wrong, or what it pointed to is no longer here.',
+  goToSearch: 'Go to Search',
+};

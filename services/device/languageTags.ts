@@ -1,0 +1,5 @@
+import { getLocales } from 'expo-localization';
+
+export function readLanguageTags(): string[] {
+  return getLocales().map(({ languageTag }) => languageTag);
+}

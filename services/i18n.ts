@@ -1,0 +1,22 @@
+// Hermes has no Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
+import { createInstance, type i18n } from 'i18next';
+import { en } from '@/locales/en';
+import { it } from '@/locales/it';
+
+const resources = { en: { translation: en }, it: { translation: it } };
+
+/** Speaks the first of the phone's languages that we have, or else English. */
+export function createI18n(languageTags: string[]): i18n {
+  const spoken = languageTags.find((tag) => tag.split('-')[0] in resources);
+  const instance = createInstance();
+  void instance.init({
+    resources,
+    lng: spoken ?? languageTags[0],
+    fallbackLng: 'en',
+    initAsync: false,
+    // React escapes what it shows, and so does the code that writes HTML.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}

@@ -1,0 +1,122 @@
+import type { TFunction } from 'i18next';
+import { isParapharmacy } from '@/constants/vocabulary';
+import { toCode32 } from '@/utils/code32';
+import { formatDate } from '@/utils/format';
+import type { Medicine, Shortage } from './catalogue/medicine';
+
+const SECTIONS = {
+  product: ['ingredient', 'manufacturer', 'form', 'group', 'atc', 'category', 'type'],
+  dispensing: [
+    'class',
+    'reimbursed',
+    'prescriptionType',
+    'prescriptionForm',
+    'notes',
+    'shortage',
+    'remark',
+  ],
+  cautions: ['gluten', 'lactose', 'narcotic', 'doping', 'blackTriangle'],
+  keeping: ['storage', 'shelfLife'],
+  codes: ['aic', 'productCode', 'barcode'],
+} as const;
+
+type SectionKey = keyof typeof SECTIONS;
+export type FieldKey = 'price' | (typeof SECTIONS)[SectionKey][number];
+
+export interface SheetField {
+  key: FieldKey;
+  label: string;
+  value: string;
+  isKnown: boolean;
+}
+
+export interface SheetSection {
+  key: SectionKey;
+  title: string;
+  fields: SheetField[];
+}
+
+/** Null is shown as "Not known". A field that is absent does not apply, and has no row. */
+type Values = Partial<Record<FieldKey, string | null>>;
+
+function either(flag: boolean | null, whenTrue: string, whenFalse: string): string | null {
+  if (flag === null) return null;
+  return flag ? whenTrue : whenFalse;
+}
+
+function joinKnown(parts: (string | null)[], separator: string): string | null {
+  return parts.filter((part) => part !== null).join(separator) || null;
+}
+
+function describeShortage({ since, expectedEnd, reason }: Shortage, t: TFunction) {
+  const start = t('sheet.shortageSince', { date: formatDate(t, since) });
+  const end = expectedEnd && t('sheet.shortageEnd', { date: formatDate(t, expectedEnd) });
+  return joinKnown([start, end, reason], '. ');
+}
+
+function productValues(medicine: Medicine, t: TFunction): Values {
+  const printedBarcodes = medicine.barcodes.map((gtin) => gtin.replace(/^0/, ''));
+  return {
+    ingredient: joinKnown(medicine.ingredients, ' + '),
+    manufacturer: medicine.manufacturer,
+    form: medicine.form,
+    category: t(`vocabulary.category.${medicine.category}`),
+    gluten: either(medicine.glutenFree, t('sheet.glutenFree'), t('sheet.hasGluten')),
+    lactose: either(medicine.lactoseFree, t('sheet.lactoseFree'), t('sheet.hasLactose')),
+    storage: medicine.storage,
+    shelfLife: medicine.shelfLife,
+    barcode: [`${toCode32(medicine.aic)} (Code 32)`, ...printedBarcodes].join(', '),
+  };
+}
+
+function medicineOnlyValues(medicine: Medicine, t: TFunction): Values {
+  const { prescriptionType, prescriptionForm, shortage } = medicine;
+  const yesOrNo = (flag: boolean | null) => either(flag, t('common.yes'), t('common.no'));
+  const notes = medicine.notes.map(({ number, isByIngredient }) =>
+    t(isByIngredient ? 'sheet.noteByIngredient' : 'sheet.note', { number }),
+  );
+  return {
+    group: joinKnown([medicine.groupId, medicine.groupLabel], ' · '),
+    atc: joinKnown([medicine.atcCode, medicine.atcLabel], ' · '),
+    type: medicine.type,
+    class: medicine.class,
+    reimbursed: yesOrNo(medicine.ssnReimbursed),
+    prescriptionType: prescriptionType && t(`vocabulary.prescriptionType.${prescriptionType}`),
+    prescriptionForm: prescriptionForm && t(`vocabulary.prescriptionForm.${prescriptionForm}`),
+    notes: joinKnown(notes, ', ') ?? t('sheet.noNotes'),
+    shortage: shortage ? describeShortage(shortage, t) : undefined,
+    remark: medicine.remark ?? undefined,
+    narcotic: yesOrNo(medicine.narcotic),
+    doping: yesOrNo(medicine.doping),
+    blackTriangle: yesOrNo(medicine.blackTriangle),
+    aic: medicine.aic,
+  };
+}
+
+export function describePriceDate({ priceDate }: Medicine, t: TFunction): string | null {
+  return priceDate && t('sheet.priceDate', { date: formatDate(t, priceDate) });
+}
+
+/** The one list of fields behind Detail's table, the printed sheet and the shared text. */
+export function sheetSections(medicine: Medicine, t: TFunction): SheetSection[] {
+  const values: Values = {
+    ...productValues(medicine, t),
+    ...(isParapharmacy(medicine.category)
+      ? { productCode: medicine.aic }
+      : medicineOnlyValues(medicine, t)),
+  };
+  const toField = (key: FieldKey): SheetField => ({
+    key,
+    label: t(`sheet.field.${key}`),
+    value: values[key] ?? t('common.notKnown'),
+    isKnown: values[key] !== null,
+  });
+
+  return (Object.keys(SECTIONS) as SectionKey[])
+    .map((key) => ({
+      key,
+      title: t(`sheet.section.${key}`),
+      fields: SECTIONS[key].filter((field) => values[field] !== undefined).map(toField),
+    }))
+    .filter(({ fields }) => fields.length > 0);
+}
