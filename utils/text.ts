@@ -13,3 +13,12 @@ export function fold(text: string): string {
 export function collapseSpaces(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
+
+export function capitalise(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** The letter that a name is filed under, or "#". */
+export function initialOf(name: string): string {
+  return /^[a-z]/.exec(fold(name.charAt(0)))?.[0].toUpperCase() ?? '#';
+}

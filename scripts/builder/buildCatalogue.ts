@@ -6,7 +6,7 @@ import { openCatalogue } from '@/services/catalogue/catalogue';
 import { carryOverWithdrawn } from './carryOver';
 import type { Dataset, Progress } from './dataset';
 import { readDataset } from './readDataset';
-import { formatCoverage, measureCoverage } from './report';
+import { reportOn } from './report';
 import { writeCatalogue } from './write/writeCatalogue';
 
 interface BuildOptions {
@@ -22,10 +22,10 @@ async function replaceFile(out: string, dataset: Dataset, progress?: Progress) {
   const sqlite = new Sqlite(draft);
   try {
     writeCatalogue(sqlite, dataset, progress);
-    const coverage = await measureCoverage(await openCatalogue(nodeDatabase(sqlite)));
+    const report = await reportOn(await openCatalogue(nodeDatabase(sqlite)));
     sqlite.close();
     renameSync(draft, out);
-    return coverage;
+    return report;
   } finally {
     sqlite.close();
     rmSync(draft, { force: true });
@@ -44,11 +44,11 @@ export async function buildCatalogue(
     await earlier.database.close();
   }
 
-  const coverage = await replaceFile(out, dataset, progress);
+  const report = await replaceFile(out, dataset, progress);
   const megabytes = (statSync(out).size / 1e6).toFixed(1);
   return [
     `Built ${out}: ${megabytes} MB, data updated to ${dataset.meta.dataDate}`,
-    ...formatCoverage(coverage),
+    ...report,
     ...[...dataset.warnings].map((warning) => `Warning: ${warning}`),
   ].join('\n');
 }

@@ -5,6 +5,7 @@ import type { Medicine } from '@/services/catalogue/medicine';
 type DerivedField =
   | 'id'
   | 'formFamily'
+  | 'substances'
   | 'manufacturerId'
   | 'groupLabel'
   | 'atcLabel'

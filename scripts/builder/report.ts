@@ -47,7 +47,28 @@ export async function measureCoverage({ database }: Catalogue): Promise<Coverage
   return coverage;
 }
 
-export function formatCoverage(coverage: Coverage): string[] {
+/** An interaction substance that no pack has may be one that the builder failed to resolve. */
+export async function measureInteractions({ database }: Catalogue) {
+  const substances = await database.all<{ substance: string; isMatched: number }>(
+    `SELECT substance, substance IN (SELECT substance FROM compositionSubstances) AS isMatched
+     FROM interactions GROUP BY substance`,
+  );
+  const unmatched = substances
+    .filter(({ isMatched }) => !isMatched)
+    .map(({ substance }) => substance);
+  return { total: substances.length, unmatched };
+}
+
+export async function reportOn(catalogue: Catalogue): Promise<string[]> {
+  const { total, unmatched } = await measureInteractions(catalogue);
+  return [
+    ...formatCoverage(await measureCoverage(catalogue)),
+    `Interaction substances that match no ingredient: ${unmatched.length} of ${total}`,
+    ...unmatched.map((substance) => `  ${substance}`),
+  ];
+}
+
+function formatCoverage(coverage: Coverage): string[] {
   return Object.entries(coverage).map(([name, count]) => {
     const share = `${((100 * count) / coverage.packs).toFixed(1)}%`;
     return `  ${name.padEnd(22)}${count.toLocaleString('en').padStart(10)}${share.padStart(8)}`;

@@ -1,12 +1,15 @@
 import { MAX_QUERY_LENGTH } from '@/constants/limits';
+import { readCode } from '@/scripts/builder/aifa/cells';
 import { InputError } from '@/scripts/support/command';
 import type { Catalogue } from '@/services/catalogue/catalogue';
+import { readEquivalents } from '@/services/catalogue/equivalents';
+import { findMedicine } from '@/services/catalogue/findMedicines';
 import { countListing, readPage } from '@/services/catalogue/listing';
 import type { MedicineSummary } from '@/services/catalogue/medicine';
 import { SEARCH_MODES, searchListing, type Query } from '@/services/catalogue/search';
 import { suggest } from '@/services/catalogue/suggestions';
 
-export const LOOKUP_MODES = [...SEARCH_MODES] as const;
+export const LOOKUP_MODES = [...SEARCH_MODES, 'equivalents'] as const;
 type LookupMode = (typeof LOOKUP_MODES)[number];
 
 function answer(medicines: MedicineSummary[], total: number, suggestions: string[] = []) {
@@ -36,7 +39,23 @@ export async function lookUpSearch(catalogue: Catalogue, query: Query) {
   return answer([], 0, suggestions);
 }
 
+async function medicineWithCode(catalogue: Catalogue, code: string) {
+  const medicine = await findMedicine(catalogue, readCode(code));
+  if (!medicine) throw new InputError(`${code} is not in the catalogue.`);
+  return medicine;
+}
+
+export async function lookUpEquivalents(catalogue: Catalogue, code: string) {
+  const { available, unavailable } = await readEquivalents(
+    catalogue,
+    await medicineWithCode(catalogue, code),
+  );
+  const equivalents = [...available, ...unavailable];
+  return answer(equivalents, equivalents.length);
+}
+
 export function lookUp(catalogue: Catalogue, mode: LookupMode, words: string[]): Promise<object> {
   const text = words.join(' ');
+  if (mode === 'equivalents') return lookUpEquivalents(catalogue, text);
   return lookUpSearch(catalogue, { mode, text });
 }

@@ -13,6 +13,13 @@ export interface Shortage {
   reason: string | null;
 }
 
+export interface Substance {
+  /** Without its salt: "warfarin" for WARFARIN SODICO, "magnesio" for MAGNESIO IDROSSIDO. */
+  name: string;
+  /** The same, except that a mineral keeps its salt, which can have interactions of its own. */
+  listedAs: string;
+}
+
 /** What a row in a list shows of one pack. */
 export interface MedicineSummary {
   /** Changes with each dataset: anything that is stored is keyed by `aic`. */
@@ -36,12 +43,14 @@ export interface MedicineSummary {
   blackTriangle: boolean | null;
   glutenFree: boolean | null;
   lactoseFree: boolean | null;
+  leafletId: number | null;
 }
 
 /** The whole sheet of one pack. */
 export interface Medicine extends MedicineSummary {
   manufacturerId: number | null;
   ingredients: string[];
+  substances: Substance[];
   barcodes: string[];
   priceDate: string | null;
   groupId: string | null;
@@ -56,7 +65,6 @@ export interface Medicine extends MedicineSummary {
   storage: string | null;
   shelfLife: string | null;
   notes: { number: string; isByIngredient: boolean }[];
-  leafletId: number | null;
   pharmacologyId: number | null;
   leafletUrl: string | null;
   pharmacologyUrl: string | null;

@@ -1,22 +1,27 @@
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/constants/limits';
 import { CODE_LENGTH, padCode, printedDigits } from '@/utils/authorisationCode';
-import { wordsOf } from '@/utils/searchTokens';
-import { anyOf, where, type Condition } from './database';
-import type { Listing } from './listing';
-import { wordsIn } from './matchExpressions';
+import { queryTerms, wordsOf } from '@/utils/searchTokens';
+import type { Catalogue } from './catalogue';
+import { allOf, anyOf, where, type Condition } from './database';
+import { countFilters, filterConditions, type Filters } from './filters';
+import { countListing, type Listing } from './listing';
+import { everyTerm, wordsIn } from './matchExpressions';
 
-export const SEARCH_MODES = ['name', 'ingredient', 'code'] as const;
+export const SEARCH_MODES = ['name', 'ingredient', 'code', 'leaflet'] as const;
 export type SearchMode = (typeof SEARCH_MODES)[number];
 
 export interface Query {
   mode: SearchMode;
   text: string;
+  filters?: Filters;
 }
 
 const NOTHING: Listing = { conditions: [where('FALSE')] };
 
 export function isTooShort({ mode, text }: Query): boolean {
-  return mode === 'code' && wordsOf(text).join('').length < MIN_QUERY_LENGTH;
+  return (
+    (mode === 'code' || mode === 'leaflet') && wordsOf(text).join('').length < MIN_QUERY_LENGTH
+  );
 }
 
 function hasCode(text: string): Condition {
@@ -28,7 +33,14 @@ function hasCode(text: string): Condition {
   ]);
 }
 
-export function searchListing(query: Query): Listing {
+function hasLeafletWith(text: string): Condition {
+  return where(
+    'm.leafletId IN (SELECT rowid FROM leafletWords WHERE leafletWords MATCH ?)',
+    everyTerm(queryTerms(text)),
+  );
+}
+
+function unfilteredListing(query: Query): Listing {
   const { mode, text } = query;
   if (text.length > MAX_QUERY_LENGTH || wordsOf(text).length === 0 || isTooShort(query)) {
     return NOTHING;
@@ -40,5 +52,21 @@ export function searchListing(query: Query): Listing {
       return { conditions: [], words: wordsIn('ingredients', text) };
     case 'code':
       return { conditions: [hasCode(text)] };
+    case 'leaflet':
+      return { conditions: [hasLeafletWith(text)] };
   }
+}
+
+export function searchListing(query: Query): Listing {
+  const listing = unfilteredListing(query);
+  return { ...listing, conditions: [...listing.conditions, ...filterConditions(query.filters)] };
+}
+
+/** The packs that no filter rules out, but that are left out for lack of information. */
+export async function countLeftOut(catalogue: Catalogue, query: Query): Promise<number> {
+  if (countFilters(query.filters) === 0) return 0;
+  const listing = unfilteredListing(query);
+  const { sql, params } = allOf(filterConditions(query.filters));
+  const conditions = [...listing.conditions, where(`(${sql}) IS NULL`, ...params)];
+  return countListing(catalogue, { ...listing, conditions });
 }

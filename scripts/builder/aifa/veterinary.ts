@@ -1,5 +1,6 @@
 import { newPack, type Dataset } from '@/scripts/builder/dataset';
 import { openTable } from '@/scripts/builder/input/csvTable';
+import { InputError } from '@/scripts/support/command';
 import { unique } from '@/utils/collections';
 import { toGtin } from '@/utils/gtin';
 import { readCode, readOptionalDate, textOrNull } from './cells';
@@ -43,6 +44,7 @@ export function readVeterinaryList(file: string, dataset: Dataset): void {
 
   table.forEachRow((row) => {
     const aic = readCode(row.aic);
+    if (row.name === '') throw new InputError(`pack ${aic} has no name`);
     const marketingEnd = readOptionalDate(row.marketingEnd);
     const pack = newPack({
       aic,

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type Sqlite from 'better-sqlite3';
 
 function toSqlValue(value: unknown): unknown {
@@ -17,11 +18,12 @@ export function inserter(sqlite: Sqlite.Database, table: string, hiddenColumns: 
     Number(statement.run(columns.map((column) => toSqlValue(row[column]))).lastInsertRowid);
 }
 
-/** Stores each distinct key once, and returns its id every time. */
-export function onceEach<Id>(store: (key: string) => Id): (key: string) => Id {
-  const ids = new Map<string, Id>();
-  return (key) => {
-    const id = ids.get(key) ?? store(key);
+/** Stores each distinct value once, and returns its id every time. */
+export function onceEach<Value>(store: (value: Value) => number): (value: Value) => number {
+  const ids = new Map<string, number>();
+  return (value) => {
+    const key = hash('sha1', JSON.stringify(value));
+    const id = ids.get(key) ?? store(value);
     ids.set(key, id);
     return id;
   };

@@ -40,27 +40,59 @@ CREATE TABLE medicines (
 CREATE TABLE barcodes (medicineId INTEGER, gtin TEXT, PRIMARY KEY (medicineId, gtin)) WITHOUT ROWID;
 CREATE TABLE manufacturers (id INTEGER PRIMARY KEY, name TEXT NOT NULL, phone TEXT, email TEXT, web TEXT);
 CREATE TABLE equivalenceGroups (id TEXT PRIMARY KEY, label TEXT NOT NULL) WITHOUT ROWID;
-CREATE TABLE atcNodes (code TEXT PRIMARY KEY, label TEXT) WITHOUT ROWID;
+CREATE TABLE atcNodes (code TEXT PRIMARY KEY, label TEXT, parent TEXT, packCount INTEGER NOT NULL) WITHOUT ROWID;
 CREATE TABLE links (id INTEGER PRIMARY KEY, url TEXT NOT NULL);
 
 -- A composition is a list of ingredients, shared by all the packs that have it.
-CREATE TABLE compositions (id INTEGER PRIMARY KEY, ingredients TEXT NOT NULL);
+CREATE TABLE compositions (id INTEGER PRIMARY KEY, ingredients TEXT NOT NULL, substances TEXT NOT NULL);
+CREATE TABLE compositionSubstances (
+  substance TEXT, compositionId INTEGER, PRIMARY KEY (substance, compositionId)
+) WITHOUT ROWID;
+
+-- Each pair is stored in both directions, and many pairs share one rule.
+CREATE TABLE interactions (
+  substance TEXT, other TEXT, ruleId INTEGER, PRIMARY KEY (substance, other, ruleId)
+) WITHOUT ROWID;
+CREATE TABLE interactionRules (
+  id INTEGER PRIMARY KEY, severity TEXT NOT NULL, contraindicated INTEGER NOT NULL,
+  language TEXT NOT NULL, source TEXT, text TEXT NOT NULL
+);
+
+-- A body is one paragraph a line, deflated against the dictionary of its kind.
+CREATE TABLE documents (
+  id INTEGER PRIMARY KEY, kind TEXT NOT NULL, date TEXT, source TEXT,
+  headings TEXT NOT NULL, body BLOB NOT NULL
+);
+CREATE TABLE dictionaries (kind TEXT PRIMARY KEY, bytes BLOB NOT NULL);
 
 CREATE TABLE notes (id INTEGER PRIMARY KEY, number TEXT NOT NULL, source TEXT, text TEXT NOT NULL);
 CREATE TABLE medicineNotes (
   medicineId INTEGER, noteId INTEGER, isByIngredient INTEGER NOT NULL, PRIMARY KEY (medicineId, noteId)
 ) WITHOUT ROWID;
 
--- Its text is already tokenized, by utils/searchTokens.
+-- The text of these two is already tokenized, by utils/searchTokens.
 CREATE VIRTUAL TABLE medicineWords USING fts5(
   lead, name, pack, ingredients,
   content='', columnsize=0, detail=column, prefix='1 2 3', tokenize="ascii tokenchars '.'"
 );
+CREATE VIRTUAL TABLE leafletWords USING fts5(
+  text, content='', columnsize=0, detail=none, prefix='3', tokenize="ascii tokenchars '.'"
+);
+
 CREATE VIRTUAL TABLE spellings USING fts5(word, tokenize='trigram');
 `;
 
 export const INDEXES = `
 CREATE UNIQUE INDEX medicinesByCode ON medicines (aic);
+CREATE INDEX medicinesByManufacturer ON medicines (manufacturerId);
+CREATE INDEX medicinesByComposition ON medicines (compositionId);
+CREATE INDEX medicinesByAtc ON medicines (atcCode);
+CREATE INDEX medicinesByGroup ON medicines (groupId) WHERE groupId IS NOT NULL;
+CREATE INDEX medicinesByLeaflet ON medicines (leafletId) WHERE leafletId IS NOT NULL;
+CREATE INDEX medicinesByNote ON medicineNotes (noteId);
+CREATE INDEX medicinesByBarcode ON barcodes (gtin);
+CREATE INDEX atcNodesByParent ON atcNodes (parent);
+INSERT INTO leafletWords (leafletWords) VALUES ('optimize');
 INSERT INTO medicineWords (medicineWords) VALUES ('optimize');
 INSERT INTO spellings (spellings) VALUES ('optimize');
 `;

@@ -1,4 +1,5 @@
 import type Sqlite from 'better-sqlite3';
+import { substancesOf } from '@/scripts/builder/substances/resolveSubstance';
 import { leadToken } from '@/services/catalogue/matchExpressions';
 import { MIN_SPELLED_LENGTH, padForTrigrams } from '@/services/catalogue/suggestions';
 import { indexTokens, isNumber } from '@/utils/searchTokens';
@@ -12,7 +13,8 @@ export function writeSearchIndex(sqlite: Sqlite.Database, packs: NumberedPack[])
 
   for (const pack of packs) {
     const name = indexTokens(pack.name);
-    const ingredients = indexTokens(pack.ingredients.join(' '));
+    const substances = substancesOf(pack.ingredients).map((substance) => substance.name);
+    const ingredients = indexTokens([...pack.ingredients, ...substances].join(' '));
     insertWords({
       rowid: BigInt(pack.id),
       lead: leadToken(pack.name),

@@ -2,7 +2,9 @@ import type Sqlite from 'better-sqlite3';
 import { isParapharmacy } from '@/constants/vocabulary';
 import type { Dataset, Progress } from '@/scripts/builder/dataset';
 import { SCHEMA_VERSION, type CatalogueSeal } from '@/services/catalogue/catalogue';
+import { writeAtcTree } from './atcTree';
 import { numberInDisplayOrder, type NumberedPack } from './displayOrder';
+import { writeInteractions } from './interactions';
 import { writeMedicines } from './medicines';
 import { writeNotes } from './notes';
 import { INDEXES, TABLES } from './schema';
@@ -28,9 +30,11 @@ export function writeCatalogue(
   const packs = numberInDisplayOrder(dataset.packs.values());
   sqlite.transaction(() => {
     sqlite.exec(TABLES);
-    progress('Writing packs');
+    progress('Writing packs and their texts');
     writeMedicines(sqlite, dataset, packs);
     writeNotes(sqlite, dataset, packs);
+    writeAtcTree(sqlite, dataset);
+    writeInteractions(sqlite, dataset);
     progress('Indexing');
     writeSearchIndex(sqlite, packs);
     sqlite.exec(INDEXES);

@@ -1,0 +1,12 @@
+import { readAtcRoots, totalPacks } from './atcTree';
+import type { Catalogue } from './catalogue';
+import { readManufacturers } from './manufacturers';
+import { readRegulatorNotes } from './regulatorNotes';
+
+export async function readBrowseCounts(catalogue: Catalogue) {
+  return {
+    medicines: totalPacks(await readAtcRoots(catalogue)),
+    manufacturers: (await readManufacturers(catalogue)).length,
+    notes: (await readRegulatorNotes(catalogue)).length,
+  };
+}

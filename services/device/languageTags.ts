@@ -1,5 +1,0 @@
-import { getLocales } from 'expo-localization';
-
-export function readLanguageTags(): string[] {
-  return getLocales().map(({ languageTag }) => languageTag);
-}
