@@ -5,6 +5,10 @@ const PHONE_TESTS =
   '<rootDir>/test/{acceptance,app,components,hooks,services/device}/**/*.test.ts?(x)';
 
 function phoneProject(platform) {
+  // The preset's first pattern lists the packages to compile. Bottom sheets need their worklets compiled too.
+  const [packages, ...others] = require(
+    `jest-expo/${platform}/jest-preset`,
+  ).transformIgnorePatterns;
   return {
     ...shared,
     displayName: platform,
@@ -12,6 +16,7 @@ function phoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
     testMatch: [PHONE_TESTS],
+    transformIgnorePatterns: [packages.replace('(?!(', '(?!(@gorhom|'), ...others],
   };
 }
 

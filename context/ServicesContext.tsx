@@ -7,6 +7,7 @@ export interface Services {
   openDatabase(): Promise<Database>;
   /** The phone's languages, most preferred first. */
   languageTags: string[];
+  openUrl(url: string): Promise<unknown>;
 }
 
 const ServicesContext = createContext<Services | null>(null);

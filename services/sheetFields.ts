@@ -1,8 +1,11 @@
 import type { TFunction } from 'i18next';
 import { isParapharmacy } from '@/constants/vocabulary';
 import { toCode32 } from '@/utils/code32';
-import { formatDate } from '@/utils/format';
+import { formatDate, formatPrice } from '@/utils/format';
+import { surchargeCents } from './catalogue/equivalents';
 import type { Medicine, Shortage } from './catalogue/medicine';
+
+const PRICE_FIELDS = ['price', 'referencePrice', 'surcharge'] as const;
 
 const SECTIONS = {
   product: ['ingredient', 'manufacturer', 'form', 'group', 'atc', 'category', 'type'],
@@ -21,7 +24,7 @@ const SECTIONS = {
 } as const;
 
 type SectionKey = keyof typeof SECTIONS;
-export type FieldKey = 'price' | (typeof SECTIONS)[SectionKey][number];
+type FieldKey = (typeof PRICE_FIELDS)[number] | (typeof SECTIONS)[SectionKey][number];
 
 export interface SheetField {
   key: FieldKey;
@@ -93,11 +96,30 @@ function medicineOnlyValues(medicine: Medicine, t: TFunction): Values {
   };
 }
 
-export function describePriceDate({ priceDate }: Medicine, t: TFunction): string | null {
-  return priceDate && t('sheet.priceDate', { date: formatDate(t, priceDate) });
+function fieldsOf(keys: readonly FieldKey[], values: Values, t: TFunction): SheetField[] {
+  return keys
+    .filter((key) => values[key] !== undefined)
+    .map((key) => ({
+      key,
+      label: t(`sheet.field.${key}`),
+      value: values[key] ?? t('common.notKnown'),
+      isKnown: values[key] !== null,
+    }));
 }
 
-/** The one list of fields behind Detail's table, the printed sheet and the shared text. */
+// These two lists are all that Detail, the printed sheet and the shared text show of a pack.
+
+/** The price comes first, known or not. */
+export function priceFields(medicine: Medicine, t: TFunction): SheetField[] {
+  const inEuros = (cents: number | null) => (cents === null ? undefined : formatPrice(t, cents));
+  const values: Values = {
+    price: inEuros(medicine.priceCents) ?? null,
+    referencePrice: inEuros(medicine.referencePriceCents),
+    surcharge: inEuros(surchargeCents(medicine)),
+  };
+  return fieldsOf(PRICE_FIELDS, values, t);
+}
+
 export function sheetSections(medicine: Medicine, t: TFunction): SheetSection[] {
   const values: Values = {
     ...productValues(medicine, t),
@@ -105,18 +127,11 @@ export function sheetSections(medicine: Medicine, t: TFunction): SheetSection[] 
       ? { productCode: medicine.aic }
       : medicineOnlyValues(medicine, t)),
   };
-  const toField = (key: FieldKey): SheetField => ({
-    key,
-    label: t(`sheet.field.${key}`),
-    value: values[key] ?? t('common.notKnown'),
-    isKnown: values[key] !== null,
-  });
-
   return (Object.keys(SECTIONS) as SectionKey[])
     .map((key) => ({
       key,
       title: t(`sheet.section.${key}`),
-      fields: SECTIONS[key].filter((field) => values[field] !== undefined).map(toField),
+      fields: fieldsOf(SECTIONS[key], values, t),
     }))
     .filter(({ fields }) => fields.length > 0);
 }

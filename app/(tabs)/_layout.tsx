@@ -8,6 +8,7 @@ export default function TabsLayout() {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: t('tabs.search') }} />
+      <Tabs.Screen name="browse" options={{ title: t('tabs.browse') }} />
     </Tabs>
   );
 }

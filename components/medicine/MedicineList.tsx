@@ -20,6 +20,7 @@ interface MedicineListProps {
   besideTotal?: ReactNode;
   empty?: ReactNode;
   renderCard?: (medicine: MedicineSummary) => ReactNode;
+  onInView?: (medicines: MedicineSummary[]) => void;
 }
 
 export function MedicineList({
@@ -28,6 +29,7 @@ export function MedicineList({
   besideTotal,
   empty,
   renderCard = (medicine) => <MedicineCard medicine={medicine} />,
+  onInView,
 }: MedicineListProps) {
   const { t } = useTranslation();
   const list = useRef<FlashListRef<MedicineSummary>>(null);
@@ -38,6 +40,9 @@ export function MedicineList({
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [listing]);
+
+  // FlashList reports which positions are in view, so new rows in old positions go unreported.
+  useEffect(() => list.current?.recomputeViewableItems(), [rows.value]);
 
   if (rows.value === undefined) return <LoadState load={rows} />;
 
@@ -50,6 +55,10 @@ export function MedicineList({
       keyOf={(medicine) => medicine.aic}
       renderItem={renderCard}
       onEndReached={readMore}
+      onViewableItemsChanged={
+        onInView &&
+        (({ viewableItems }) => onInView(viewableItems.flatMap(({ item }) => item ?? [])))
+      }
       empty={rows.status === 'ready' && whenEmpty}
       header={
         <>

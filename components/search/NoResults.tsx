@@ -1,9 +1,9 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { StateView } from '@/components/ui/StateView';
-import { useCatalogueQuery } from '@/hooks/useCatalogueQuery';
-import type { Catalogue } from '@/services/catalogue/catalogue';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLookup } from '@/hooks/useLookup';
+import { countFilters } from '@/services/catalogue/filters';
 import type { Query } from '@/services/catalogue/search';
 import { suggest } from '@/services/catalogue/suggestions';
 
@@ -14,13 +14,15 @@ interface NoResultsProps {
 
 export function NoResults({ query, onChange }: NoResultsProps) {
   const { t } = useTranslation();
-  const load = useCatalogueQuery(
-    useCallback((catalogue: Catalogue) => suggest(catalogue, query), [query]),
-  );
+  const load = useLookup(suggest, query);
   const suggestions = load.status === 'ready' ? load.value : undefined;
+  useAnnouncement(t('search.noMatch'));
 
   return (
     <StateView icon="search" title={t('search.noMatch')} hint={t('search.noMatchHint')}>
+      {countFilters(query.filters) > 0 && (
+        <Button label={t('filters.clear')} onPress={() => onChange({ ...query, filters: {} })} />
+      )}
       {suggestions?.otherModes.map((offer) => (
         <Button
           key={offer.query.mode}

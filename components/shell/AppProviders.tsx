@@ -1,13 +1,22 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CatalogueProvider } from '@/context/CatalogueContext';
 import { LanguageProvider } from '@/context/LanguageContext';
+import { ToastProvider } from '@/context/ToastContext';
+import { ToastHost } from './ToastHost';
 
 export function AppProviders({ children }: PropsWithChildren) {
   return (
     <GestureHandlerRootView>
       <LanguageProvider>
-        <CatalogueProvider>{children}</CatalogueProvider>
+        <ToastProvider>
+          <CatalogueProvider>
+            {/* Sheets are drawn here, so every other provider must stand outside it. */}
+            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          </CatalogueProvider>
+          <ToastHost />
+        </ToastProvider>
       </LanguageProvider>
     </GestureHandlerRootView>
   );

@@ -6,7 +6,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 
 export interface ListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'onEndReached' | 'onScroll' | 'onLoad' | 'getItemType'
+  'onEndReached' | 'onScroll' | 'onLoad' | 'getItemType' | 'onViewableItemsChanged'
 > {
   items: readonly Item[];
   keyOf: (item: Item, index: number) => string;
@@ -15,6 +15,8 @@ export interface ListProps<Item> extends Pick<
   footer?: ReactNode;
   empty?: ReactNode;
   gap?: number;
+  /** For a list that is scrolled to an index: keeps it there while the rows above are measured. */
+  holdsPosition?: boolean;
   ref?: Ref<FlashListRef<Item>>;
 }
 
@@ -27,6 +29,7 @@ export function List<Item>({
   footer,
   empty,
   gap = SPACE.between,
+  holdsPosition = false,
   ...listProps
 }: ListProps<Item>) {
   const paddingBottom = useBottomInset();
@@ -46,7 +49,7 @@ export function List<Item>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // On by default, it would hide a row that is added at the top.
-      maintainVisibleContentPosition={{ disabled: true }}
+      maintainVisibleContentPosition={{ disabled: !holdsPosition }}
       contentContainerStyle={{ ...styles.content, paddingBottom }}
     />
   );

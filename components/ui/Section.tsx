@@ -13,7 +13,9 @@ interface SectionProps {
 /** A titled card of divided rows. */
 export function Section({ title, children }: SectionProps) {
   const palette = usePalette();
+  const rows = Children.toArray(children);
 
+  if (rows.length === 0) return null;
   return (
     <View style={styles.section}>
       {title !== undefined && (
@@ -22,7 +24,7 @@ export function Section({ title, children }: SectionProps) {
         </AppText>
       )}
       <Card style={styles.rows}>
-        {Children.map(Children.toArray(children), (row, index) => (
+        {Children.map(rows, (row, index) => (
           <View style={[index > 0 && styles.divided, { borderColor: palette.chip }]}>{row}</View>
         ))}
       </Card>

@@ -8,4 +8,9 @@ export const common = {
   loading: 'Loading',
   clearText: 'Clear the text',
   sampleData: 'Sample data, not for clinical use',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  dismissHint: 'Closes this panel',
+  done: 'Done',
+  source: 'Source: {{source}}',
 };

@@ -7,4 +7,5 @@ export const errors = {
   notFoundTitle: 'There is nothing at this address',
   notFoundHint: 'The link may be wrong, or what it pointed to is no longer here.',
   goToSearch: 'Go to Search',
+  link: 'No app on this phone can open that link',
 };

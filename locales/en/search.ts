@@ -4,11 +4,13 @@ export const search = {
     name: 'Name',
     ingredient: 'Ingredient',
     code: 'Code',
+    leaflet: 'Leaflet text',
   },
   placeholder: {
     name: 'Name and strength',
     ingredient: 'Active ingredient',
     code: 'AIC code or barcode',
+    leaflet: 'Words in the leaflet',
   },
   total_one: '{{count, number}} result',
   total_other: '{{count, number}} results',

@@ -32,6 +32,8 @@ export const sheet = {
     aic: 'Authorisation code',
     productCode: 'Product code',
     barcode: 'Barcode',
+    referencePrice: 'SSN reference price',
+    surcharge: 'Patient pays above it',
   },
   noPrice: 'Price not known',
   priceDate: 'List of {{date}}',
@@ -44,4 +46,6 @@ export const sheet = {
   noNotes: 'None listed',
   shortageSince: 'Since {{date}}',
   shortageEnd: 'Expected end: {{date}}',
+  surcharge: 'Patient pays {{price}} above the reference price',
+  noSurcharge: 'Within the reference price',
 };

@@ -1,3 +1,4 @@
 export const tabs = {
   search: 'Search',
+  browse: 'Browse',
 };

@@ -8,4 +8,9 @@ export const common = {
   loading: 'Caricamento',
   clearText: 'Cancella il testo',
   sampleData: 'Dati di esempio, non per uso clinico',
+  close: 'Chiudi',
+  dismiss: 'Ignora',
+  dismissHint: 'Chiude questo pannello',
+  done: 'Fatto',
+  source: 'Fonte: {{source}}',
 };

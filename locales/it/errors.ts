@@ -8,4 +8,5 @@ export const errors = {
   notFoundTitle: 'Non c’è nulla a questo indirizzo',
   notFoundHint: 'Il link potrebbe essere errato, oppure ciò a cui rimandava non c’è più.',
   goToSearch: 'Vai alla ricerca',
+  link: 'Nessuna app di questo telefono può aprire il link',
 };

@@ -1,10 +1,32 @@
 import type { en } from '@/locales/en';
+import { browse } from './browse';
 import { common } from './common';
+import { equivalents } from './equivalents';
 import { errors } from './errors';
+import { filters } from './filters';
 import { format } from './format';
+import { interactions } from './interactions';
+import { reader } from './reader';
+import { regulatorNotes } from './regulatorNotes';
+import { related } from './related';
 import { search } from './search';
 import { sheet } from './sheet';
 import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
 
-export const it: typeof en = { common, errors, format, search, sheet, tabs, vocabulary };
+export const it: typeof en = {
+  browse,
+  common,
+  equivalents,
+  errors,
+  filters,
+  format,
+  interactions,
+  reader,
+  regulatorNotes,
+  related,
+  search,
+  sheet,
+  tabs,
+  vocabulary,
+};

@@ -4,11 +4,13 @@ export const search = {
     name: 'Nome',
     ingredient: 'Principio attivo',
     code: 'Codice',
+    leaflet: 'Foglietto',
   },
   placeholder: {
     name: 'Nome e dosaggio',
     ingredient: 'Principio attivo',
     code: 'Codice AIC o a barre',
+    leaflet: 'Parole del foglietto',
   },
   total_one: '{{count, number}} risultato',
   total_other: '{{count, number}} risultati',

@@ -32,6 +32,8 @@ export const sheet = {
     aic: 'Codice AIC',
     productCode: 'Codice prodotto',
     barcode: 'Codice a barre',
+    referencePrice: 'Prezzo di riferimento SSN',
+    surcharge: 'Differenza a carico dell’assistito',
   },
   noPrice: 'Prezzo non noto',
   priceDate: 'Listino: {{date}}',
@@ -44,4 +46,6 @@ export const sheet = {
   noNotes: 'Nessuna indicata',
   shortageSince: 'Inizio: {{date}}',
   shortageEnd: 'Fine presunta: {{date}}',
+  surcharge: 'Differenza a carico dell’assistito: {{price}}',
+  noSurcharge: 'Entro il prezzo di riferimento',
 };

@@ -1,3 +1,4 @@
 export const tabs = {
   search: 'Cerca',
+  browse: 'Sfoglia',
 };

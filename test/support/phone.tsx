@@ -1,6 +1,10 @@
+import BottomSheet from '@gorhom/bottom-sheet';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { ServicesProvider, type Services } from '@/context/ServicesContext';
 import { sampleDatabase } from './catalogues';
+
+const FRAME_MS = 20;
+const SLIDE_MS = 1000;
 
 export const TODAY = '2027-01-07T10:00:00';
 
@@ -13,6 +17,7 @@ export function aPhone() {
   return {
     openDatabase: async () => sampleDatabase(),
     languageTags: ['en-GB'],
+    openUrl: jest.fn(async (_url: string) => {}),
   } satisfies Services;
 }
 
@@ -35,9 +40,21 @@ export async function restartApp(initialUrl: string, phone: Services) {
   return startApp(initialUrl, phone);
 }
 
+/** A bottom sheet slides in or out only once its container has been laid out. */
+async function settleSheets(): Promise<void> {
+  const sheets = screen.UNSAFE_queryAllByType(BottomSheet.type);
+  if (sheets.length === 0) return;
+  for (const sheet of sheets) {
+    const [container] = sheet.findAll((node) => node.props.onLayout !== undefined);
+    act(() => container.props.onLayout({ nativeEvent: { layout: { width: 400, height: 800 } } }));
+  }
+  await wait(SLIDE_MS);
+}
+
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
-  await wait();
+  await wait(FRAME_MS);
+  await settleSheets();
 }
 
 export async function type(label: string, text: string): Promise<void> {

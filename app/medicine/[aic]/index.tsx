@@ -1,13 +1,6 @@
-import { useLocalSearchParams } from 'expo-router';
 import { MedicineSheet } from '@/components/detail/MedicineSheet';
-import { LoadedScreen } from '@/components/shell/LoadedScreen';
-import { useMedicine } from '@/hooks/useMedicine';
+import { RouteMedicine } from '@/components/medicine/RouteMedicine';
 
 export default function DetailRoute() {
-  const { aic } = useLocalSearchParams<{ aic: string }>();
-  const load = useMedicine(aic);
-
-  return (
-    <LoadedScreen load={load}>{(medicine) => <MedicineSheet medicine={medicine} />}</LoadedScreen>
-  );
+  return <RouteMedicine>{(medicine) => <MedicineSheet medicine={medicine} />}</RouteMedicine>;
 }

@@ -1,0 +1,16 @@
+import { BottomSheetBackdrop, type BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useTranslation } from 'react-i18next';
+
+export function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessibilityLabel={t('common.dismiss')}
+      accessibilityHint={t('common.dismissHint')}
+    />
+  );
+}

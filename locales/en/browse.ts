@@ -1,0 +1,17 @@
+export const browse = {
+  atc: 'ATC classification',
+  manufacturers: 'Manufacturers',
+  packs_one: '{{count, number}} pack',
+  packs_other: '{{count, number}} packs',
+  firms_one: '{{count, number}} company',
+  firms_other: '{{count, number}} companies',
+  veterinaryRoot: 'Veterinary medicines (ATCvet)',
+  unclassified: 'No ATC code',
+  unnamedClass: 'Class {{code}}',
+  atThisLevel: 'Classified at this level',
+  index: 'Alphabetical index',
+  call: 'Call',
+  email: 'E-mail',
+  website: 'Website',
+  nothing: 'This catalogue lists none',
+};

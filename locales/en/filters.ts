@@ -1,0 +1,18 @@
+export const filters = {
+  title: 'Filters',
+  titleWithCount: 'Filters ({{active}})',
+  any: 'Any',
+  reset: 'Reset',
+  clear: 'Clear filters',
+  category: 'Category',
+  formFamily: 'Form',
+  prescriptionType: 'Prescription type',
+  prescriptionForm: 'Prescription form',
+  glutenFree: 'Gluten-free',
+  lactoseFree: 'Lactose-free',
+  narcotic: 'Narcotic',
+  doping: 'Doping',
+  veterinary: 'Veterinary',
+  leftOut_one: '{{count, number}} pack was left out for lack of information on these filters.',
+  leftOut_other: '{{count, number}} packs were left out for lack of information on these filters.',
+};

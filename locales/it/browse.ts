@@ -1,0 +1,17 @@
+export const browse = {
+  atc: 'Classificazione ATC',
+  manufacturers: 'Aziende',
+  packs_one: '{{count, number}} confezione',
+  packs_other: '{{count, number}} confezioni',
+  firms_one: '{{count, number}} azienda',
+  firms_other: '{{count, number}} aziende',
+  veterinaryRoot: 'Medicinali veterinari (ATCvet)',
+  unclassified: 'Senza codice ATC',
+  unnamedClass: 'Classe {{code}}',
+  atThisLevel: 'Classificati a questo livello',
+  index: 'Indice alfabetico',
+  call: 'Chiama',
+  email: 'E-mail',
+  website: 'Sito web',
+  nothing: 'Questo prontuario non ne contiene',
+};

@@ -1,0 +1,18 @@
+export const filters = {
+  title: 'Filtri',
+  titleWithCount: 'Filtri ({{active}})',
+  any: 'Tutti',
+  reset: 'Azzera',
+  clear: 'Togli i filtri',
+  category: 'Categoria',
+  formFamily: 'Forma',
+  prescriptionType: 'Regime di fornitura',
+  prescriptionForm: 'Tipo di ricetta',
+  glutenFree: 'Senza glutine',
+  lactoseFree: 'Senza lattosio',
+  narcotic: 'Stupefacente',
+  doping: 'Doping',
+  veterinary: 'Veterinario',
+  leftOut_one: '{{count, number}} confezione è esclusa perché manca il dato su questi filtri.',
+  leftOut_other: '{{count, number}} confezioni sono escluse perché manca il dato su questi filtri.',
+};
