@@ -3,3 +3,6 @@ export const MAX_QUERY_LENGTH = 120;
 /** Below this, a code or a leaflet search would match most of the catalogue. */
 export const MIN_QUERY_LENGTH = 3;
 export const PAGE_SIZE = 50;
+
+export const EXPIRING_SOON_DAYS = 30;
+export const MAX_LOT_LENGTH = 20;

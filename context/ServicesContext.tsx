@@ -1,13 +1,20 @@
-import { createContext } from 'react';
+import { createContext, type ComponentType } from 'react';
 import { useProvided } from '@/hooks/useProvided';
+import type { CameraViewProps } from '@/services/camera';
 import type { Database } from '@/services/catalogue/database';
+import type { PermissionGate } from '@/services/permission';
 
 /** All that the app needs from the phone. The entry point hands it in. */
 export interface Services {
   openDatabase(): Promise<Database>;
   /** The phone's languages, most preferred first. */
   languageTags: string[];
+  now(): number;
   openUrl(url: string): Promise<unknown>;
+  openSettings(): void;
+  hapticTick(): void;
+  CameraView: ComponentType<CameraViewProps>;
+  cameraPermission: PermissionGate;
 }
 
 const ServicesContext = createContext<Services | null>(null);

@@ -14,3 +14,15 @@ export function productCodeOf(aic: string): string {
 export function printedDigits(text: string): string | null {
   return /^a?(\d{1,9})$/i.exec(text.replace(/\s/g, ''))?.[1] ?? null;
 }
+
+/** Doubles every second digit of the eight, then adds up the digits of them all. */
+export function checkDigitOf(eightDigits: string): string {
+  const weighted = [...eightDigits].map(
+    (digit, index) => Number(digit) * (index % 2 === 0 ? 1 : 2),
+  );
+  return String([...weighted.join('')].reduce((sum, digit) => sum + Number(digit), 0) % 10);
+}
+
+export function hasValidCheckDigit(aic: string): boolean {
+  return aic.endsWith(checkDigitOf(aic.slice(0, -1)));
+}

@@ -1,8 +1,10 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FiltersButton } from '@/components/search/FiltersButton';
 import { QueryControls } from '@/components/search/QueryControls';
 import { SearchResults } from '@/components/search/SearchResults';
+import { IconButton } from '@/components/ui/IconButton';
 import { LoadState } from '@/components/ui/LoadState';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
@@ -15,6 +17,7 @@ import type { Query } from '@/services/catalogue/search';
 
 export default function SearchTab() {
   const { t } = useTranslation();
+  const router = useRouter();
   const openResult = useOpenResult();
   const catalogue = useCatalogue();
   const [query, setQuery] = useState<Query>({ mode: 'name', text: '' });
@@ -41,7 +44,15 @@ export default function SearchTab() {
       title={t('common.appName')}
       leading={<Logo size={32} />}
       actions={<FiltersButton query={query} onChange={setQuery} />}
-      pinned={<QueryControls query={query} onChange={setQuery} />}
+      pinned={
+        <QueryControls query={query} onChange={setQuery}>
+          <IconButton
+            icon="camera"
+            label={t('scanner.title')}
+            onPress={() => router.push('/scanner')}
+          />
+        </QueryControls>
+      }
     >
       {content()}
     </Screen>

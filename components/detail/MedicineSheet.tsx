@@ -10,6 +10,7 @@ import type { Medicine } from '@/services/catalogue/medicine';
 import { PriceCard } from './PriceCard';
 import { ReferenceTiles } from './ReferenceTiles';
 import { RelatedLinks } from './RelatedLinks';
+import { ScannedBox } from './ScannedBox';
 import { SheetTable } from './SheetTable';
 
 interface MedicineSheetProps {
@@ -29,6 +30,7 @@ export function MedicineSheet({ medicine }: MedicineSheetProps) {
             </AppText>
             <MedicineBadges medicine={medicine} />
           </GradientHeading>
+          <ScannedBox />
           <PriceCard medicine={medicine} />
           <ReferenceTiles medicine={medicine} />
         </View>

@@ -13,4 +13,5 @@ export const common = {
   dismissHint: 'Closes this panel',
   done: 'Done',
   source: 'Source: {{source}}',
+  openSettings: 'Open Settings',
 };

@@ -8,6 +8,7 @@ import { interactions } from './interactions';
 import { reader } from './reader';
 import { regulatorNotes } from './regulatorNotes';
 import { related } from './related';
+import { scanner } from './scanner';
 import { search } from './search';
 import { sheet } from './sheet';
 import { tabs } from './tabs';
@@ -24,6 +25,7 @@ export const en = {
   reader,
   regulatorNotes,
   related,
+  scanner,
   search,
   sheet,
   tabs,

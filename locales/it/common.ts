@@ -13,4 +13,5 @@ export const common = {
   dismissHint: 'Chiude questo pannello',
   done: 'Fatto',
   source: 'Fonte: {{source}}',
+  openSettings: 'Apri le Impostazioni',
 };

@@ -9,6 +9,7 @@ import { interactions } from './interactions';
 import { reader } from './reader';
 import { regulatorNotes } from './regulatorNotes';
 import { related } from './related';
+import { scanner } from './scanner';
 import { search } from './search';
 import { sheet } from './sheet';
 import { tabs } from './tabs';
@@ -25,6 +26,7 @@ export const it: typeof en = {
   reader,
   regulatorNotes,
   related,
+  scanner,
   search,
   sheet,
   tabs,

@@ -1,5 +1,5 @@
 import { InputError } from '@/scripts/support/command';
-import type { Catalogue } from '@/services/catalogue/catalogue';
+import { withParapharmacy, type Catalogue } from '@/services/catalogue/catalogue';
 import { findMedicines } from '@/services/catalogue/findMedicines';
 import type { Dataset } from './dataset';
 
@@ -16,7 +16,7 @@ export async function carryOverWithdrawn(previous: Catalogue, dataset: Dataset):
 
   const rows = await previous.database.all<{ aic: string }>('SELECT aic FROM medicines');
   const goneCodes = rows.map(({ aic }) => aic).filter((aic) => !dataset.packs.has(aic));
-  const gone = await findMedicines({ ...previous, showsParapharmacy: true }, goneCodes);
+  const gone = await findMedicines(withParapharmacy(previous), goneCodes);
 
   for (const medicine of gone) {
     dataset.packs.set(medicine.aic, {

@@ -6,10 +6,13 @@ import { readEquivalents } from '@/services/catalogue/equivalents';
 import { findMedicine } from '@/services/catalogue/findMedicines';
 import { countListing, readPage } from '@/services/catalogue/listing';
 import type { MedicineSummary } from '@/services/catalogue/medicine';
+import { lookUpScan } from '@/services/catalogue/scan';
 import { SEARCH_MODES, searchListing, type Query } from '@/services/catalogue/search';
 import { suggest } from '@/services/catalogue/suggestions';
+import { lastDayOf } from '@/utils/expiry';
+import { SEPARATOR } from '@/utils/gs1';
 
-export const LOOKUP_MODES = [...SEARCH_MODES, 'equivalents'] as const;
+export const LOOKUP_MODES = [...SEARCH_MODES, 'equivalents', 'scan'] as const;
 type LookupMode = (typeof LOOKUP_MODES)[number];
 
 function answer(medicines: MedicineSummary[], total: number, suggestions: string[] = []) {
@@ -54,8 +57,23 @@ export async function lookUpEquivalents(catalogue: Catalogue, code: string) {
   return answer(equivalents, equivalents.length);
 }
 
+/** A shell makes the separator hard to type, so "<GS>" stands for it too. */
+export async function lookUpPayload(catalogue: Catalogue, payload: string) {
+  const { medicines, box, problem } = await lookUpScan(
+    catalogue,
+    payload.replaceAll('<GS>', SEPARATOR),
+  );
+  return {
+    ...answer(medicines, medicines.length),
+    expiry: box.expiry && lastDayOf(box.expiry),
+    lot: box.lot,
+    ...(problem && { problem }),
+  };
+}
+
 export function lookUp(catalogue: Catalogue, mode: LookupMode, words: string[]): Promise<object> {
   const text = words.join(' ');
   if (mode === 'equivalents') return lookUpEquivalents(catalogue, text);
+  if (mode === 'scan') return lookUpPayload(catalogue, text);
   return lookUpSearch(catalogue, { mode, text });
 }

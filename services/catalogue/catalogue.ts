@@ -47,3 +47,7 @@ export function isVisible(catalogue: Catalogue, idColumn = 'm.id'): Condition {
   const { first, last } = catalogue.parapharmacyIds;
   return where(`${idColumn} NOT BETWEEN ? AND ?`, first, last);
 }
+
+export function withParapharmacy(catalogue: Catalogue): Catalogue {
+  return { ...catalogue, showsParapharmacy: true };
+}

@@ -1,11 +1,13 @@
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/constants/limits';
-import { CODE_LENGTH, padCode, printedDigits } from '@/utils/authorisationCode';
+import { CODE_LENGTH, printedDigits } from '@/utils/authorisationCode';
+import { readPackCode } from '@/utils/packCode';
 import { queryTerms, wordsOf } from '@/utils/searchTokens';
 import type { Catalogue } from './catalogue';
 import { allOf, anyOf, where, type Condition } from './database';
 import { countFilters, filterConditions, type Filters } from './filters';
 import { countListing, type Listing } from './listing';
 import { everyTerm, wordsIn } from './matchExpressions';
+import { packCodeConditions } from './scan';
 
 export const SEARCH_MODES = ['name', 'ingredient', 'code', 'leaflet'] as const;
 export type SearchMode = (typeof SEARCH_MODES)[number];
@@ -24,13 +26,16 @@ export function isTooShort({ mode, text }: Query): boolean {
   );
 }
 
+/** A whole code in any spelling, or the start of one that is still being typed. */
 function hasCode(text: string): Condition {
   const digits = printedDigits(text);
-  if (digits === null) return where('FALSE');
-  return anyOf([
-    where('m.aic = ?', padCode(digits)),
-    where('m.aic BETWEEN ? AND ?', digits, digits.padEnd(CODE_LENGTH, '9')),
-  ]);
+  const highest = digits && digits.padEnd(CODE_LENGTH, '9');
+  const startsWithDigits = where(
+    'm.id IN (SELECT id FROM medicines WHERE aic BETWEEN ? AND ?)',
+    digits,
+    highest,
+  );
+  return anyOf([...packCodeConditions(readPackCode(text)), startsWithDigits]);
 }
 
 function hasLeafletWith(text: string): Condition {

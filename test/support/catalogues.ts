@@ -4,7 +4,7 @@ import { readDataset } from '@/scripts/builder/readDataset';
 import { writeCatalogue } from '@/scripts/builder/write/writeCatalogue';
 import { nodeDatabase } from '@/scripts/support/nodeDatabase';
 import { SAMPLE_DATASET } from '@/scripts/support/paths';
-import { openCatalogue, type Catalogue } from '@/services/catalogue/catalogue';
+import { openCatalogue, withParapharmacy, type Catalogue } from '@/services/catalogue/catalogue';
 import type { Database } from '@/services/catalogue/database';
 import { findMedicines } from '@/services/catalogue/findMedicines';
 import { readPage, type Listing } from '@/services/catalogue/listing';
@@ -48,7 +48,7 @@ export function sampleDatabase(): Database {
 }
 
 export async function sheetOf(catalogue: Catalogue, aic: string): Promise<Medicine> {
-  const [medicine] = await findMedicines({ ...catalogue, showsParapharmacy: true }, [aic]);
+  const [medicine] = await findMedicines(withParapharmacy(catalogue), [aic]);
   return medicine;
 }
 

@@ -1,7 +1,9 @@
-import BottomSheet from '@gorhom/bottom-sheet';
+import { BottomSheetBackdrop, BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { ServicesProvider, type Services } from '@/context/ServicesContext';
+import { FakeCameraView } from './camera';
 import { sampleDatabase } from './catalogues';
+import { FakePermission } from './fakePermission';
 
 const FRAME_MS = 20;
 const SLIDE_MS = 1000;
@@ -17,6 +19,11 @@ export function aPhone() {
   return {
     openDatabase: async () => sampleDatabase(),
     languageTags: ['en-GB'],
+    now: () => Date.now(),
+    openSettings: jest.fn(),
+    hapticTick: jest.fn(),
+    CameraView: FakeCameraView,
+    cameraPermission: new FakePermission(),
     openUrl: jest.fn(async (_url: string) => {}),
   } satisfies Services;
 }
@@ -25,12 +32,21 @@ export async function wait(milliseconds = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }
 
+/** A bottom sheet slides in or out only once its container has been laid out. */
+function layOutSheetContainer(): void {
+  const [container] = screen
+    .UNSAFE_getByType(BottomSheetModalProvider)
+    .findAll((node) => node.props.onLayout);
+  act(() => container.props.onLayout({ nativeEvent: { layout: { width: 400, height: 800 } } }));
+}
+
 export async function startApp(initialUrl = '/', phone: Services = aPhone()) {
   const app = renderRouter('./app', {
     initialUrl,
     wrapper: ({ children }) => <ServicesProvider value={phone}>{children}</ServicesProvider>,
   });
   await wait();
+  layOutSheetContainer();
   return app;
 }
 
@@ -40,21 +56,10 @@ export async function restartApp(initialUrl: string, phone: Services) {
   return startApp(initialUrl, phone);
 }
 
-/** A bottom sheet slides in or out only once its container has been laid out. */
-async function settleSheets(): Promise<void> {
-  const sheets = screen.UNSAFE_queryAllByType(BottomSheet.type);
-  if (sheets.length === 0) return;
-  for (const sheet of sheets) {
-    const [container] = sheet.findAll((node) => node.props.onLayout !== undefined);
-    act(() => container.props.onLayout({ nativeEvent: { layout: { width: 400, height: 800 } } }));
-  }
-  await wait(SLIDE_MS);
-}
-
 export async function press(name: string | RegExp, role = 'button'): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
   await wait(FRAME_MS);
-  await settleSheets();
+  if (screen.UNSAFE_queryAllByType(BottomSheetBackdrop.type).length > 0) await wait(SLIDE_MS);
 }
 
 export async function type(label: string, text: string): Promise<void> {

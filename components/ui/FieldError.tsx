@@ -1,0 +1,17 @@
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { AppText } from './AppText';
+
+interface FieldErrorProps {
+  message: string | undefined;
+}
+
+export function FieldError({ message }: FieldErrorProps) {
+  useAnnouncement(message);
+
+  if (!message) return null;
+  return (
+    <AppText role="alert" variant="small" colour="red">
+      {message}
+    </AppText>
+  );
+}

@@ -1,0 +1,37 @@
+import dayjs, { type ConfigType } from 'dayjs';
+import { EXPIRING_SOON_DAYS } from '@/constants/limits';
+
+// A day is a local calendar day as YYYY-MM-DD, so days compare as text.
+
+/** YYYY-MM as boxes print it, or a day where a box names one. */
+export type Expiry = string;
+export type ExpiryStatus = 'expired' | 'soon' | 'good';
+
+const DAY_FORMAT = 'YYYY-MM-DD';
+
+export function toDay(date: ConfigType): string {
+  return dayjs(date).format(DAY_FORMAT);
+}
+
+export function isDay(text: string): boolean {
+  return /^\d{4}-\d\d-\d\d$/.test(text) && toDay(text) === text;
+}
+
+export function isExpiry(text: string): boolean {
+  return /^\d{4}-(0[1-9]|1[0-2])$/.test(text) || isDay(text);
+}
+
+export function namesDay(expiry: Expiry): boolean {
+  return expiry.length === DAY_FORMAT.length;
+}
+
+export function lastDayOf(expiry: Expiry): string {
+  return namesDay(expiry) ? expiry : `${expiry}-${dayjs(expiry).daysInMonth()}`;
+}
+
+/** A box is still good on its last day. */
+export function expiryStatus(lastDay: string, today: string): ExpiryStatus {
+  const daysLeft = dayjs(lastDay).diff(today, 'day');
+  if (daysLeft < 0) return 'expired';
+  return daysLeft <= EXPIRING_SOON_DAYS ? 'soon' : 'good';
+}
