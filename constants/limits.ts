@@ -6,3 +6,10 @@ export const PAGE_SIZE = 50;
 
 export const EXPIRING_SOON_DAYS = 30;
 export const MAX_LOT_LENGTH = 20;
+
+/** Of a label, a smart folder or a cabinet. */
+export const MAX_NAME_LENGTH = 40;
+export const MAX_LABELS = 100;
+export const MAX_NOTE_LENGTH = 10_000;
+export const MAX_HISTORY = 200;
+export const STALE_DATA_MONTHS = 6;

@@ -30,3 +30,12 @@ export function compareText(a: string, b: string): number {
 export function toggled<Item>(items: Item[], item: Item): Item[] {
   return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 }
+
+export function chunked<Item>(items: readonly Item[], size: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
+    items.slice(index * size, (index + 1) * size),
+  );
+}
+
+export const alphabetically = new Intl.Collator('it', { numeric: true, sensitivity: 'base' })
+  .compare;

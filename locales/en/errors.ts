@@ -8,4 +8,11 @@ export const errors = {
   notFoundHint: 'The link may be wrong, or what it pointed to is no longer here.',
   goToSearch: 'Go to Search',
   link: 'No app on this phone can open that link',
+  save: 'Could not save. Check that the phone has free space, then try again.',
+  userDataTitle: 'What you saved could not be read',
+  userDataHint: 'Nothing has been deleted.',
+  corruptTitle_one: '{{count, number}} saved entry could not be read',
+  corruptTitle_other: '{{count, number}} saved entries could not be read',
+  corruptHint:
+    'Everything else is here, and nothing was deleted. Check that your lists are complete.',
 };

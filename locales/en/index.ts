@@ -1,11 +1,19 @@
+import { about } from './about';
 import { browse } from './browse';
+import { check } from './check';
 import { common } from './common';
 import { equivalents } from './equivalents';
 import { errors } from './errors';
+import { favourites } from './favourites';
 import { filters } from './filters';
+import { folders } from './folders';
 import { format } from './format';
+import { history } from './history';
 import { interactions } from './interactions';
+import { more } from './more';
+import { notes } from './notes';
 import { reader } from './reader';
+import { refusals } from './refusals';
 import { regulatorNotes } from './regulatorNotes';
 import { related } from './related';
 import { scanner } from './scanner';
@@ -15,14 +23,22 @@ import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
 
 export const en = {
+  about,
   browse,
+  check,
   common,
   equivalents,
   errors,
+  favourites,
   filters,
+  folders,
   format,
+  history,
   interactions,
+  more,
+  notes,
   reader,
+  refusals,
   regulatorNotes,
   related,
   scanner,

@@ -23,4 +23,6 @@ export const search = {
   didYouMean: 'Did you mean “{{text}}”?',
   otherMode_one: '{{count, number}} result by {{mode}}',
   otherMode_other: '{{count, number}} results by {{mode}}',
+  pickTitle: 'Choose a medicine',
+  pickHint: 'Type its name, or scan its pack',
 };

@@ -1,4 +1,6 @@
 export const tabs = {
   search: 'Search',
   browse: 'Browse',
+  favourites: 'Favourites',
+  more: 'More',
 };

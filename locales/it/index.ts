@@ -1,12 +1,20 @@
 import type { en } from '@/locales/en';
+import { about } from './about';
 import { browse } from './browse';
+import { check } from './check';
 import { common } from './common';
 import { equivalents } from './equivalents';
 import { errors } from './errors';
+import { favourites } from './favourites';
 import { filters } from './filters';
+import { folders } from './folders';
 import { format } from './format';
+import { history } from './history';
 import { interactions } from './interactions';
+import { more } from './more';
+import { notes } from './notes';
 import { reader } from './reader';
+import { refusals } from './refusals';
 import { regulatorNotes } from './regulatorNotes';
 import { related } from './related';
 import { scanner } from './scanner';
@@ -16,14 +24,22 @@ import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
 
 export const it: typeof en = {
+  about,
   browse,
+  check,
   common,
   equivalents,
   errors,
+  favourites,
   filters,
+  folders,
   format,
+  history,
   interactions,
+  more,
+  notes,
   reader,
+  refusals,
   regulatorNotes,
   related,
   scanner,

@@ -23,4 +23,6 @@ export const search = {
   didYouMean: 'Forse cercavi «{{text}}»?',
   otherMode_one: '{{count, number}} risultato per {{mode}}',
   otherMode_other: '{{count, number}} risultati per {{mode}}',
+  pickTitle: 'Scegli un farmaco',
+  pickHint: 'Scrivi il nome o scansiona la confezione',
 };

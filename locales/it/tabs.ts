@@ -1,4 +1,6 @@
 export const tabs = {
   search: 'Cerca',
   browse: 'Sfoglia',
+  favourites: 'Preferiti',
+  more: 'Altro',
 };

@@ -9,10 +9,12 @@ import type { MedicineSummary } from '@/services/catalogue/medicine';
 import { lookUpScan } from '@/services/catalogue/scan';
 import { SEARCH_MODES, searchListing, type Query } from '@/services/catalogue/search';
 import { suggest } from '@/services/catalogue/suggestions';
+import { checkInteractions } from '@/services/interactionCheck';
+import { unique } from '@/utils/collections';
 import { lastDayOf } from '@/utils/expiry';
 import { SEPARATOR } from '@/utils/gs1';
 
-export const LOOKUP_MODES = [...SEARCH_MODES, 'equivalents', 'scan'] as const;
+export const LOOKUP_MODES = [...SEARCH_MODES, 'equivalents', 'scan', 'interactions'] as const;
 type LookupMode = (typeof LOOKUP_MODES)[number];
 
 function answer(medicines: MedicineSummary[], total: number, suggestions: string[] = []) {
@@ -71,9 +73,27 @@ export async function lookUpPayload(catalogue: Catalogue, payload: string) {
   };
 }
 
+export async function lookUpInteractions(catalogue: Catalogue, codes: string[]) {
+  const medicines = await Promise.all(
+    unique(codes.map(readCode)).map((code) => medicineWithCode(catalogue, code)),
+  );
+  const { pairs, duplicates, unchecked } = await checkInteractions(catalogue, medicines);
+  return {
+    pairs: pairs.map(({ ingredientA, ingredientB, severity }) => ({
+      ingredientA,
+      ingredientB,
+      severity,
+    })),
+    duplicates: duplicates.map(({ substance }) => substance),
+    unchecked: unchecked.map(({ medicine }) => medicine.aic),
+  };
+}
+
 export function lookUp(catalogue: Catalogue, mode: LookupMode, words: string[]): Promise<object> {
   const text = words.join(' ');
   if (mode === 'equivalents') return lookUpEquivalents(catalogue, text);
   if (mode === 'scan') return lookUpPayload(catalogue, text);
+  if (mode === 'interactions')
+    return lookUpInteractions(catalogue, text.split(/[\s,;]+/).filter(Boolean));
   return lookUpSearch(catalogue, { mode, text });
 }

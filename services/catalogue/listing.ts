@@ -60,15 +60,24 @@ export async function readPage(
   return { medicines, next: null };
 }
 
-export async function countListing(
-  catalogue: Catalogue,
-  { conditions, words }: Listing,
-): Promise<number> {
+function countQuery(catalogue: Catalogue, { conditions, words }: Listing): Condition {
   const { tables, sql, params } = selectionOf(catalogue, conditions, words?.all);
   const indexIsEnough = words !== undefined && conditions.length === 0;
-  const [{ total }] = await catalogue.database.all<{ total: number }>(
-    `SELECT count(*) AS total FROM ${indexIsEnough ? WORDS : tables} WHERE ${sql}`,
-    params,
+  return { sql: `SELECT count(*) FROM ${indexIsEnough ? WORDS : tables} WHERE ${sql}`, params };
+}
+
+/** All the totals from one query. */
+export async function countListings(catalogue: Catalogue, listings: Listing[]): Promise<number[]> {
+  if (listings.length === 0) return [];
+  const queries = listings.map((listing) => countQuery(catalogue, listing));
+  const rows = await catalogue.database.all<{ column1: number }>(
+    `VALUES ${queries.map(({ sql }) => `((${sql}))`).join(', ')}`,
+    queries.flatMap(({ params }) => params),
   );
+  return rows.map(({ column1 }) => column1);
+}
+
+export async function countListing(catalogue: Catalogue, listing: Listing): Promise<number> {
+  const [total] = await countListings(catalogue, [listing]);
   return total;
 }

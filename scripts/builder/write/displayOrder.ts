@@ -1,12 +1,10 @@
 import { CATEGORIES } from '@/constants/vocabulary';
 import type { Pack } from '@/scripts/builder/dataset';
+import { alphabetically } from '@/utils/collections';
 
 export interface NumberedPack extends Pack {
   id: number;
 }
-
-export const alphabetically = new Intl.Collator('it', { numeric: true, sensitivity: 'base' })
-  .compare;
 
 function byDisplayOrder(a: Pack, b: Pack): number {
   return (

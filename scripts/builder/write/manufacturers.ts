@@ -1,8 +1,7 @@
 import type Sqlite from 'better-sqlite3';
 import type { Dataset } from '@/scripts/builder/dataset';
-import { unique, uniqueBy } from '@/utils/collections';
+import { alphabetically, unique, uniqueBy } from '@/utils/collections';
 import { fold } from '@/utils/text';
-import { alphabetically } from './displayOrder';
 import { inserter } from './inserter';
 
 /** "MYLAN S.P.A." in the register is "MYLAN SpA" in a price list. */

@@ -1,8 +1,8 @@
 import type Sqlite from 'better-sqlite3';
 import type { Dataset } from '@/scripts/builder/dataset';
 import { combinationKey, substancesOf } from '@/scripts/builder/substances/resolveSubstance';
-import { groupBy, unique } from '@/utils/collections';
-import { alphabetically, type NumberedPack } from './displayOrder';
+import { alphabetically, groupBy, unique } from '@/utils/collections';
+import type { NumberedPack } from './displayOrder';
 import { inserter } from './inserter';
 
 export function writeNotes(sqlite: Sqlite.Database, dataset: Dataset, packs: NumberedPack[]) {

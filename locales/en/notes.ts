@@ -1,0 +1,22 @@
+export const notes = {
+  title: 'My notes',
+  mine: 'My note',
+  add: 'Add a note',
+  placeholder: 'How it is taken, who prescribed it, what to ask…',
+  saved: 'Saved',
+  autosaves: 'Saves as you type',
+  notSaved: 'This note is not saved',
+  notSavedHint: 'Check that the phone has free space, then tap to try again.',
+  length: '{{length, number}} / {{max, number}}',
+  full: 'Limit reached: {{length, number}} / {{max, number}}',
+  delete: 'Delete the note',
+  deleteText: 'Its text will be emptied.',
+  empty: 'No notes yet',
+  emptyHint: 'Open a medicine and tap “Add a note”.',
+  hasOtherVersion: 'Another version kept',
+  otherVersion: 'Another version of this note was kept',
+  otherVersionTitle: 'The other version',
+  otherVersionHint:
+    'This note was changed on two devices, and the later change won. Restoring swaps the two texts.',
+  restore: 'Restore',
+};

@@ -1,0 +1,22 @@
+export const notes = {
+  title: 'I miei appunti',
+  mine: 'Il mio appunto',
+  add: 'Aggiungi un appunto',
+  placeholder: 'Come si prende, chi l’ha prescritto, cosa chiedere…',
+  saved: 'Salvato',
+  autosaves: 'Si salva mentre scrivi',
+  notSaved: 'Questo appunto non è salvato',
+  notSavedHint: 'Controlla che il telefono abbia spazio libero, poi tocca per riprovare.',
+  length: '{{length, number}} / {{max, number}}',
+  full: 'Limite raggiunto: {{length, number}} / {{max, number}}',
+  delete: 'Elimina l’appunto',
+  deleteText: 'Il testo sarà cancellato.',
+  empty: 'Ancora nessun appunto',
+  emptyHint: 'Apri un farmaco e tocca «Aggiungi un appunto».',
+  hasOtherVersion: 'C’è un’altra versione',
+  otherVersion: 'È stata conservata un’altra versione',
+  otherVersionTitle: 'L’altra versione',
+  otherVersionHint:
+    'L’appunto è stato modificato su due dispositivi ed è rimasta la modifica più recente. Ripristinando, i due testi si scambiano.',
+  restore: 'Ripristina',
+};

@@ -1,0 +1,11 @@
+/** The `subscribe` that React's `useSyncExternalStore` expects, with the call that fires it. */
+export function createListeners() {
+  const listeners = new Set<() => void>();
+  return {
+    subscribe(listener: () => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    notify: () => listeners.forEach((listener) => listener()),
+  };
+}
