@@ -5,7 +5,7 @@ const PHONE_TESTS =
   '<rootDir>/test/{acceptance,app,components,hooks,services/device}/**/*.test.ts?(x)';
 
 function phoneProject(platform) {
-  // The preset's first pattern lists the packages to compile. Bottom sheets need their worklets compiled too.
+  // The preset's first pattern lists the packages to compile. Bottom sheets and uuid need it too.
   const [packages, ...others] = require(
     `jest-expo/${platform}/jest-preset`,
   ).transformIgnorePatterns;
@@ -16,7 +16,15 @@ function phoneProject(platform) {
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
     testMatch: [PHONE_TESTS],
-    transformIgnorePatterns: [packages.replace('(?!(', '(?!(@gorhom|'), ...others],
+    moduleNameMapper: {
+      ...shared.moduleNameMapper,
+      // Metro takes these from source too. Their CommonJS builds do not compile into sound worklets.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    transformIgnorePatterns: [packages.replace('(?!(', '(?!(@gorhom|uuid|'), ...others],
   };
 }
 

@@ -3,13 +3,14 @@ import { useProvided } from '@/hooks/useProvided';
 import type { CameraViewProps } from '@/services/camera';
 import type { Database } from '@/services/catalogue/database';
 import type { PermissionGate } from '@/services/permission';
+import type { StoreEnvironment } from '@/services/records/recordStore';
 
 /** All that the app needs from the phone. The entry point hands it in. */
-export interface Services {
+export interface Services extends StoreEnvironment {
+  appVersion: string | undefined;
   openDatabase(): Promise<Database>;
   /** The phone's languages, most preferred first. */
   languageTags: string[];
-  now(): number;
   openUrl(url: string): Promise<unknown>;
   openSettings(): void;
   hapticTick(): void;

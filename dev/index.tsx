@@ -16,6 +16,7 @@ const alwaysGranted = { read: grant, ask: grant };
 const inBrowser: Services = {
   ...onPhone,
   openDatabase: () => openBrowserDatabase(catalogueAsset),
+  readInstallId: async () => 'browser',
   CameraView: SampleCameraView,
   cameraPermission: alwaysGranted,
 };

@@ -4,6 +4,7 @@ import { toCode32 } from '@/utils/code32';
 import { formatDate, formatPrice } from '@/utils/format';
 import { surchargeCents } from './catalogue/equivalents';
 import type { Medicine, Shortage } from './catalogue/medicine';
+import type { KnownMedicine } from './userData/savedMedicines';
 
 const PRICE_FIELDS = ['price', 'referencePrice', 'surcharge'] as const;
 
@@ -134,4 +135,13 @@ export function sheetSections(medicine: Medicine, t: TFunction): SheetSection[] 
       fields: fieldsOf(SECTIONS[key], values, t),
     }))
     .filter(({ fields }) => fields.length > 0);
+}
+
+/** What is left to show of a pack that the catalogue has dropped. */
+export function savedFields({ ingredients, form, aic }: KnownMedicine, t: TFunction): SheetField[] {
+  return fieldsOf(
+    ['ingredient', 'form', 'aic'],
+    { ingredient: joinKnown(ingredients, ' + '), form, aic },
+    t,
+  );
 }

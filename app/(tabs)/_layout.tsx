@@ -9,6 +9,8 @@ export default function TabsLayout() {
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       <Tabs.Screen name="index" options={{ title: t('tabs.search') }} />
       <Tabs.Screen name="browse" options={{ title: t('tabs.browse') }} />
+      <Tabs.Screen name="favourites" options={{ title: t('tabs.favourites') }} />
+      <Tabs.Screen name="more" options={{ title: t('tabs.more') }} />
     </Tabs>
   );
 }

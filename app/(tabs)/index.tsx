@@ -1,40 +1,49 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { HistoryList } from '@/components/history/HistoryList';
 import { FiltersButton } from '@/components/search/FiltersButton';
 import { QueryControls } from '@/components/search/QueryControls';
+import { SaveFolderButton } from '@/components/search/SaveFolderButton';
 import { SearchResults } from '@/components/search/SearchResults';
-import { IconButton } from '@/components/ui/IconButton';
+import { AppText } from '@/components/ui/AppText';
 import { LoadState } from '@/components/ui/LoadState';
 import { Logo } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
-import { StateView } from '@/components/ui/StateView';
-import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
 import { useCatalogue } from '@/context/CatalogueContext';
-import { useDebounced } from '@/hooks/useDebounced';
+import { useUserData } from '@/context/UserDataContext';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useOpenResult } from '@/hooks/useOpenResult';
-import type { Query } from '@/services/catalogue/search';
+import { useTypedQuery } from '@/hooks/useTypedQuery';
+import { recordQuery } from '@/services/userData/history';
 
 export default function SearchTab() {
   const { t } = useTranslation();
   const router = useRouter();
   const openResult = useOpenResult();
   const catalogue = useCatalogue();
-  const [query, setQuery] = useState<Query>({ mode: 'name', text: '' });
-  const settledQuery = useDebounced(query, SEARCH_DEBOUNCE_MS);
+  const { store } = useUserData();
+  const { attempt } = useAttempt();
+  const { query, setQuery, queryToRun } = useTypedQuery();
 
   function content() {
     if (catalogue.status === 'failed') return <LoadState load={catalogue} />;
-    if (settledQuery.text.trim() === '') {
-      return (
-        <StateView icon="history" title={t('search.noHistory')} hint={t('search.noHistoryHint')} />
+    if (!queryToRun) {
+      const heading = (
+        <AppText role="heading" variant="heading">
+          {t('history.recent')}
+        </AppText>
       );
+      return <HistoryList header={heading} onRepeat={(entry) => setQuery(entry.query)} />;
     }
     return (
       <SearchResults
-        query={settledQuery}
+        query={queryToRun}
         onChange={setQuery}
-        onOpen={(medicine) => openResult(medicine, settledQuery)}
+        besideTotal={<SaveFolderButton query={queryToRun} />}
+        onOpen={(medicine) => {
+          void attempt(recordQuery(store, queryToRun));
+          openResult(medicine, queryToRun);
+        }}
       />
     );
   }
@@ -45,13 +54,12 @@ export default function SearchTab() {
       leading={<Logo size={32} />}
       actions={<FiltersButton query={query} onChange={setQuery} />}
       pinned={
-        <QueryControls query={query} onChange={setQuery}>
-          <IconButton
-            icon="camera"
-            label={t('scanner.title')}
-            onPress={() => router.push('/scanner')}
-          />
-        </QueryControls>
+        <QueryControls
+          query={query}
+          onChange={setQuery}
+          onSubmit={() => attempt(recordQuery(store, query))}
+          onScan={() => router.push('/scanner')}
+        />
       }
     >
       {content()}

@@ -1,12 +1,19 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { StarButton } from '@/components/favourites/StarButton';
 import { MedicineBadges } from '@/components/medicine/MedicineBadges';
+import { NoteRow } from '@/components/notes/NoteRow';
 import { AppText } from '@/components/ui/AppText';
 import { GradientHeading } from '@/components/ui/GradientHeading';
 import { GradientScreen } from '@/components/ui/GradientScreen';
 import { ScrollPage } from '@/components/ui/ScrollPage';
+import { Section } from '@/components/ui/Section';
 import { SPACE } from '@/constants/theme';
+import { useUserData } from '@/context/UserDataContext';
+import { useAttempt } from '@/hooks/useAttempt';
 import { useScrolledTitle } from '@/hooks/useScrolledTitle';
 import type { Medicine } from '@/services/catalogue/medicine';
+import { recordView } from '@/services/userData/history';
 import { PriceCard } from './PriceCard';
 import { ReferenceTiles } from './ReferenceTiles';
 import { RelatedLinks } from './RelatedLinks';
@@ -19,9 +26,13 @@ interface MedicineSheetProps {
 
 export function MedicineSheet({ medicine }: MedicineSheetProps) {
   const { barTitle, onScroll } = useScrolledTitle(medicine.name);
+  const { store } = useUserData();
+  const { attempt } = useAttempt();
+
+  useEffect(() => void attempt(recordView(store, medicine)), [attempt, store, medicine]);
 
   return (
-    <GradientScreen title={barTitle}>
+    <GradientScreen title={barTitle} actions={<StarButton medicine={medicine} />}>
       <ScrollPage onScroll={onScroll}>
         <View style={styles.top}>
           <GradientHeading title={medicine.name}>
@@ -33,6 +44,9 @@ export function MedicineSheet({ medicine }: MedicineSheetProps) {
           <ScannedBox />
           <PriceCard medicine={medicine} />
           <ReferenceTiles medicine={medicine} />
+          <Section>
+            <NoteRow aic={medicine.aic} />
+          </Section>
         </View>
         <SheetTable medicine={medicine} />
         <RelatedLinks medicine={medicine} />

@@ -1,9 +1,11 @@
+import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PackTitle } from '@/components/medicine/PackTitle';
 import { LoadedScreen } from '@/components/shell/LoadedScreen';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
@@ -20,6 +22,7 @@ interface MedicineInteractionsProps {
 
 export function MedicineInteractions({ medicine }: MedicineInteractionsProps) {
   const { t } = useTranslation();
+  const router = useRouter();
   const { substances } = medicine;
   const [filter, setFilter] = useState('');
   const load = useLookup(readInteractions, substances);
@@ -62,6 +65,12 @@ export function MedicineInteractions({ medicine }: MedicineInteractionsProps) {
             header={
               <>
                 <PackTitle product={medicine} />
+                <Button
+                  look="tinted"
+                  icon="random"
+                  label={t('check.againstOthers')}
+                  onPress={() => router.push({ pathname: '/check', params: { aic: medicine.aic } })}
+                />
                 {interactions.length > 0 && uncovered.length > 0 && (
                   <Banner
                     tone="grey"

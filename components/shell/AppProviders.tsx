@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CatalogueProvider } from '@/context/CatalogueContext';
 import { LanguageProvider } from '@/context/LanguageContext';
 import { ToastProvider } from '@/context/ToastContext';
+import { UserDataProvider } from '@/context/UserDataContext';
 import { ToastHost } from './ToastHost';
 
 export function AppProviders({ children }: PropsWithChildren) {
@@ -12,8 +13,10 @@ export function AppProviders({ children }: PropsWithChildren) {
       <LanguageProvider>
         <ToastProvider>
           <CatalogueProvider>
-            {/* Sheets are drawn here, so every other provider must stand outside it. */}
-            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            <UserDataProvider>
+              {/* Sheets are drawn here, so every other provider must stand outside it. */}
+              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+            </UserDataProvider>
           </CatalogueProvider>
           <ToastHost />
         </ToastProvider>

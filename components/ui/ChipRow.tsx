@@ -1,20 +1,27 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/theme';
 
+interface ChipRowProps<Item> {
+  items: readonly Item[];
+  keyOf: (item: Item) => string;
+  renderChip: (item: Item) => ReactElement;
+}
+
 /** One line of chips that scrolls out to the screen's edges. */
-export function ChipRow({ children }: PropsWithChildren) {
+export function ChipRow<Item>({ items, keyOf, renderChip }: ChipRowProps<Item>) {
   return (
-    <ScrollView
+    <FlatList
       horizontal
       role="radiogroup"
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => renderChip(item)}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={styles.chips}
-    >
-      {children}
-    </ScrollView>
+    />
   );
 }
 

@@ -7,7 +7,7 @@ import { StateView } from './StateView';
 
 interface LoadStateProps {
   load: Load<unknown>;
-  subject?: 'catalogue';
+  subject?: 'catalogue' | 'userData';
 }
 
 /** What stands in for content that is not ready: a spinner, or the error with a retry. */

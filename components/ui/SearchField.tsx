@@ -14,6 +14,7 @@ interface SearchFieldProps {
   onSubmit?: () => void;
   placeholder?: string;
   isPill?: boolean;
+  autoFocus?: boolean;
   /** Buttons after the clear button. */
   children?: ReactNode;
 }
@@ -25,6 +26,7 @@ export function SearchField({
   onSubmit,
   placeholder = label,
   isPill = false,
+  autoFocus,
   children,
 }: SearchFieldProps) {
   const { t } = useTranslation();
@@ -42,6 +44,7 @@ export function SearchField({
       <TextInput
         role="searchbox"
         aria-label={label}
+        autoFocus={autoFocus}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={() => onSubmit?.()}

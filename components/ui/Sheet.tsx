@@ -1,9 +1,10 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE } from '@/constants/theme';
+import { useAndroidBack } from '@/hooks/useAndroidBack';
 import { usePalette } from '@/hooks/usePalette';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -31,13 +32,7 @@ export function Sheet({ title, onClose, height = '90%', footer, children }: Shee
     modal.current?.present();
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   return (
     <BottomSheetModal

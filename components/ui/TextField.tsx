@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { FONTS, RADIUS, SPACE, TYPE } from '@/constants/theme';
 import { usePalette } from '@/hooks/usePalette';
@@ -8,6 +8,7 @@ import { FieldError } from './FieldError';
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   maxLength: number;
+  ref?: Ref<TextInput>;
   hint?: string;
   error?: string;
   /** A button beside the field. */

@@ -1,15 +1,23 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
 import { impactAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import catalogueAsset from '@/assets/catalogue.db';
 import { cameraPermission, DeviceCameraView } from './camera';
 import { openBundledDatabase } from './catalogueDatabase';
+import { readInstallId } from './installId';
 
 /** The services that need no account and run in Expo Go, so both entry points use them. */
 export const phoneServices = {
   openDatabase: () => openBundledDatabase(catalogueAsset),
   languageTags: getLocales().map(({ languageTag }) => languageTag),
+  appVersion: Constants.expoConfig?.version,
+  storage: AsyncStorage,
   now: () => Date.now(),
+  newId: randomUUID,
+  readInstallId,
   openUrl: openURL,
   openSettings,
   hapticTick: () => void impactAsync(),

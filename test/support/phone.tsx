@@ -4,6 +4,7 @@ import { ServicesProvider, type Services } from '@/context/ServicesContext';
 import { FakeCameraView } from './camera';
 import { sampleDatabase } from './catalogues';
 import { FakePermission } from './fakePermission';
+import { anEnvironment } from './stores';
 
 const FRAME_MS = 20;
 const SLIDE_MS = 1000;
@@ -19,7 +20,8 @@ export function aPhone() {
   return {
     openDatabase: async () => sampleDatabase(),
     languageTags: ['en-GB'],
-    now: () => Date.now(),
+    ...anEnvironment(),
+    appVersion: '1.0.0',
     openSettings: jest.fn(),
     hapticTick: jest.fn(),
     CameraView: FakeCameraView,

@@ -16,3 +16,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 setUpTests();
 // Fake time, so a longer wait costs nothing.
 configure({ asyncUtilTimeout: 5000 });
+
+// The test renderer has no native views, which a sheet's scroller warns of each time it opens.
+const { warn } = console;
+jest.spyOn(console, 'warn').mockImplementation((message, ...rest) => {
+  if (!String(message).includes('scrollable node handle')) warn(message, ...rest);
+});

@@ -1,6 +1,11 @@
 import { MedicineSheet } from '@/components/detail/MedicineSheet';
+import { SavedMedicinePage } from '@/components/detail/SavedMedicinePage';
 import { RouteMedicine } from '@/components/medicine/RouteMedicine';
 
 export default function DetailRoute() {
-  return <RouteMedicine>{(medicine) => <MedicineSheet medicine={medicine} />}</RouteMedicine>;
+  return (
+    <RouteMedicine whenOnlySaved={(medicine) => <SavedMedicinePage medicine={medicine} />}>
+      {(medicine) => <MedicineSheet medicine={medicine} />}
+    </RouteMedicine>
+  );
 }
