@@ -13,3 +13,11 @@ export const MAX_LABELS = 100;
 export const MAX_NOTE_LENGTH = 10_000;
 export const MAX_HISTORY = 200;
 export const STALE_DATA_MONTHS = 6;
+
+export const MAX_CABINET_ITEMS = 500;
+export const MAX_PRODUCT_NAME_LENGTH = 80;
+/** Of an item's quantity, and of the days that it lasts once opened. */
+export const MAX_COUNT = 999;
+export const REMINDER_HOUR = 9;
+/** iOS keeps 64 pending notifications and silently drops the rest. */
+export const MAX_REMINDERS = 60;

@@ -56,3 +56,6 @@ export type Severity = (typeof SEVERITIES)[number];
 
 export const DOCUMENT_KINDS = ['leaflet', 'pharmacology'] as const;
 export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+export const CUSTOM_TYPES = ['supplement', 'parapharmacy', 'other'] as const;
+export type CustomType = (typeof CUSTOM_TYPES)[number];

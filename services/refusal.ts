@@ -1,8 +1,13 @@
 import type { TFunction } from 'i18next';
-import { MAX_LABELS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
+import {
+  MAX_CABINET_ITEMS,
+  MAX_LABELS,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+} from '@/constants/limits';
 import type { en } from '@/locales/en';
 
-const LIMITS = { MAX_LABELS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH };
+const LIMITS = { MAX_CABINET_ITEMS, MAX_LABELS, MAX_NAME_LENGTH, MAX_NOTE_LENGTH };
 
 export type RefusalReason = keyof typeof en.refusals;
 

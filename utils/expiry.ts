@@ -29,9 +29,19 @@ export function lastDayOf(expiry: Expiry): string {
   return namesDay(expiry) ? expiry : `${expiry}-${dayjs(expiry).daysInMonth()}`;
 }
 
-/** A box is still good on its last day. */
-export function expiryStatus(lastDay: string, today: string): ExpiryStatus {
-  const daysLeft = dayjs(lastDay).diff(today, 'day');
-  if (daysLeft < 0) return 'expired';
-  return daysLeft <= EXPIRING_SOON_DAYS ? 'soon' : 'good';
+/** Returns the function that says how a last day stands today. A box is still good on its last day. */
+export function expiryStatusOn(today: string): (lastDay: string) => ExpiryStatus {
+  const lastSoonDay = addDays(today, EXPIRING_SOON_DAYS);
+  return (lastDay) => {
+    if (lastDay < today) return 'expired';
+    return lastDay <= lastSoonDay ? 'soon' : 'good';
+  };
+}
+
+export function monthOf(date: Expiry): string {
+  return date.slice(0, 'YYYY-MM'.length);
+}
+
+export function addDays(day: string, days: number): string {
+  return toDay(dayjs(day).add(days, 'day'));
 }

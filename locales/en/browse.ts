@@ -14,4 +14,9 @@ export const browse = {
   email: 'E-mail',
   website: 'Website',
   nothing: 'This catalogue lists none',
+  products_one: '{{count, number}} product',
+  products_other: '{{count, number}} products',
+  supplement: 'Supplements',
+  device: 'Devices',
+  searchProducts: 'Search by name',
 };

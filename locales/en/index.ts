@@ -1,5 +1,6 @@
 import { about } from './about';
 import { browse } from './browse';
+import { cabinets } from './cabinets';
 import { check } from './check';
 import { common } from './common';
 import { equivalents } from './equivalents';
@@ -16,15 +17,18 @@ import { reader } from './reader';
 import { refusals } from './refusals';
 import { regulatorNotes } from './regulatorNotes';
 import { related } from './related';
+import { reminders } from './reminders';
 import { scanner } from './scanner';
 import { search } from './search';
 import { sheet } from './sheet';
+import { store } from './store';
 import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
 
 export const en = {
   about,
   browse,
+  cabinets,
   check,
   common,
   equivalents,
@@ -41,9 +45,11 @@ export const en = {
   refusals,
   regulatorNotes,
   related,
+  reminders,
   scanner,
   search,
   sheet,
+  store,
   tabs,
   vocabulary,
 };

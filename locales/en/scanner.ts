@@ -27,7 +27,7 @@ export const scanner = {
   },
   locked: {
     title: 'This is a parapharmacy product',
-    text: 'The Parapharmacy add-on opens its sheet.',
+    text: 'Unlock the Parapharmacy add-on in the Store to open its sheet.',
   },
   lot: 'Lot {{lot}}',
   noExpiry: 'This box’s code gives no expiry',

@@ -3,4 +3,5 @@ export const tabs = {
   browse: 'Browse',
   favourites: 'Favourites',
   more: 'More',
+  cabinets: 'Cabinets',
 };

@@ -14,4 +14,9 @@ export const browse = {
   email: 'E-mail',
   website: 'Sito web',
   nothing: 'Questo prontuario non ne contiene',
+  products_one: '{{count, number}} prodotto',
+  products_other: '{{count, number}} prodotti',
+  supplement: 'Integratori',
+  device: 'Dispositivi',
+  searchProducts: 'Cerca per nome',
 };

@@ -1,6 +1,7 @@
 import type { en } from '@/locales/en';
 import { about } from './about';
 import { browse } from './browse';
+import { cabinets } from './cabinets';
 import { check } from './check';
 import { common } from './common';
 import { equivalents } from './equivalents';
@@ -17,15 +18,18 @@ import { reader } from './reader';
 import { refusals } from './refusals';
 import { regulatorNotes } from './regulatorNotes';
 import { related } from './related';
+import { reminders } from './reminders';
 import { scanner } from './scanner';
 import { search } from './search';
 import { sheet } from './sheet';
+import { store } from './store';
 import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
 
 export const it: typeof en = {
   about,
   browse,
+  cabinets,
   check,
   common,
   equivalents,
@@ -42,9 +46,11 @@ export const it: typeof en = {
   refusals,
   regulatorNotes,
   related,
+  reminders,
   scanner,
   search,
   sheet,
+  store,
   tabs,
   vocabulary,
 };

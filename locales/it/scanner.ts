@@ -27,7 +27,7 @@ export const scanner = {
   },
   locked: {
     title: 'È un parafarmaco',
-    text: 'La sua scheda si apre con l’estensione Parafarmaci.',
+    text: 'Per aprirne la scheda, sblocca l’estensione Parafarmaci nel Negozio.',
   },
   lot: 'Lotto {{lot}}',
   noExpiry: 'Il codice di questa scatola non indica la scadenza',

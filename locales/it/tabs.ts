@@ -3,4 +3,5 @@ export const tabs = {
   browse: 'Sfoglia',
   favourites: 'Preferiti',
   more: 'Altro',
+  cabinets: 'Armadietti',
 };

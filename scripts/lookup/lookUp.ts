@@ -46,7 +46,7 @@ export async function lookUpSearch(catalogue: Catalogue, query: Query) {
 
 async function medicineWithCode(catalogue: Catalogue, code: string) {
   const medicine = await findMedicine(catalogue, readCode(code));
-  if (!medicine) throw new InputError(`${code} is not in the catalogue.`);
+  if (typeof medicine === 'string') throw new InputError(`${code} is not in the catalogue.`);
   return medicine;
 }
 

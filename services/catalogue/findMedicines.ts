@@ -1,4 +1,4 @@
-import { isVisible, type Catalogue } from './catalogue';
+import { isVisible, withParapharmacy, type Catalogue } from './catalogue';
 import { allOf, isOneOf } from './database';
 import type { Medicine } from './medicine';
 import { MEDICINE_COLUMNS, toMedicine, type MedicineRow } from './medicineRows';
@@ -13,7 +13,13 @@ export async function findMedicines(catalogue: Catalogue, codes: string[]): Prom
   return rows.map(toMedicine);
 }
 
-export async function findMedicine(catalogue: Catalogue, aic: string): Promise<Medicine | null> {
-  const medicines = await findMedicines(catalogue, [aic]);
-  return medicines.at(0) ?? null;
+/** The sheet of the pack with this code, or why there is none. */
+export async function findMedicine(
+  catalogue: Catalogue,
+  aic: string,
+): Promise<Medicine | 'locked' | 'unknown'> {
+  const [medicine] = await findMedicines(catalogue, [aic]);
+  if (medicine) return medicine;
+  const hidden = await findMedicines(withParapharmacy(catalogue), [aic]);
+  return hidden.length > 0 ? 'locked' : 'unknown';
 }

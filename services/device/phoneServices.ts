@@ -5,14 +5,18 @@ import { impactAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import catalogueAsset from '@/assets/catalogue.db';
+import { createI18n } from '@/services/i18n';
 import { cameraPermission, DeviceCameraView } from './camera';
 import { openBundledDatabase } from './catalogueDatabase';
 import { readInstallId } from './installId';
+import { localReminders } from './localReminders';
+
+const languageTags = getLocales().map(({ languageTag }) => languageTag);
 
 /** The services that need no account and run in Expo Go, so both entry points use them. */
 export const phoneServices = {
   openDatabase: () => openBundledDatabase(catalogueAsset),
-  languageTags: getLocales().map(({ languageTag }) => languageTag),
+  languageTags,
   appVersion: Constants.expoConfig?.version,
   storage: AsyncStorage,
   now: () => Date.now(),
@@ -23,4 +27,5 @@ export const phoneServices = {
   hapticTick: () => void impactAsync(),
   CameraView: DeviceCameraView,
   cameraPermission,
+  reminders: localReminders(createI18n(languageTags).t('reminders.title')),
 };

@@ -11,6 +11,8 @@ const BATCH_SIZE = 250;
 const IOS_INLINE_LENGTH = 1024;
 
 const localSchema = z.object({
+  /** Of the reminder on a cabinet item's last day. */
+  notifId: z.string().optional(),
   /** Texts of a note that lost to an edit made elsewhere at the same time. */
   lostTexts: z.array(z.string()).optional(),
 });

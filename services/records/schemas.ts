@@ -1,7 +1,15 @@
 import { z } from 'zod';
-import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_QUERY_LENGTH } from '@/constants/limits';
-import { FORM_FAMILIES } from '@/constants/vocabulary';
+import {
+  MAX_COUNT,
+  MAX_LOT_LENGTH,
+  MAX_PRODUCT_NAME_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_QUERY_LENGTH,
+} from '@/constants/limits';
+import { CUSTOM_TYPES, FORM_FAMILIES } from '@/constants/vocabulary';
 import { SEARCH_MODES } from '@/services/catalogue/search';
+import { isExpiry } from '@/utils/expiry';
 
 /** Of stored records, sync files and backups. Adding a field or a type of record does not raise it. */
 export const FORMAT = 1;
@@ -53,6 +61,20 @@ const CONTENT = {
   /** Its `updatedAt` is when history was last cleared. */
   historyCleared: z.object({}),
   smartFolder: z.object({ name, query }),
+  cabinet: z.object({ name }),
+  cabinetItem: z
+    .object({
+      cabinetId: z.string(),
+      medicineKey: medicineKey.optional(),
+      medicine: savedMedicine.optional(),
+      customName: z.string().max(MAX_PRODUCT_NAME_LENGTH).optional(),
+      customType: z.enum(CUSTOM_TYPES).optional(),
+      quantity: z.int().min(1),
+      expiry: z.string().refine(isExpiry),
+      lot: z.string().max(MAX_LOT_LENGTH).nullable(),
+      opened: z.object({ on: z.iso.date(), lastsDays: z.int().min(1).max(MAX_COUNT) }).nullable(),
+    })
+    .refine((item) => item.medicine ?? item.customName),
 };
 
 const header = z.object({

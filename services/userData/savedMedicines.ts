@@ -58,7 +58,12 @@ export async function resolveMedicines(
 
 export function findSavedMedicine(store: RecordStore, aic: string): KnownMedicine | undefined {
   const views = store.live('history').filter((entry) => entry.kind === 'view');
-  const references = [...store.live('favourite'), ...store.live('note'), ...views];
-  const reference = references.find(({ medicineKey }) => medicineKey === aic);
-  return reference && knownFrom(reference);
+  const records = [
+    ...store.live('favourite'),
+    ...store.live('note'),
+    ...store.live('cabinetItem'),
+    ...views,
+  ];
+  const medicine = records.find(({ medicineKey }) => medicineKey === aic)?.medicine;
+  return medicine && { ...medicine, aic };
 }

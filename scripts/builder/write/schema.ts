@@ -89,6 +89,7 @@ CREATE INDEX medicinesByComposition ON medicines (compositionId);
 CREATE INDEX medicinesByAtc ON medicines (atcCode);
 CREATE INDEX medicinesByGroup ON medicines (groupId) WHERE groupId IS NOT NULL;
 CREATE INDEX medicinesByLeaflet ON medicines (leafletId) WHERE leafletId IS NOT NULL;
+CREATE INDEX parapharmacyByCategory ON medicines (category) WHERE category IN ('supplement', 'device');
 CREATE INDEX medicinesByNote ON medicineNotes (noteId);
 CREATE INDEX medicinesByBarcode ON barcodes (gtin);
 CREATE INDEX atcNodesByParent ON atcNodes (parent);

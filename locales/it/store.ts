@@ -1,0 +1,35 @@
+export const store = {
+  title: 'Negozio',
+  rowHint: 'Acquista o ripristina le estensioni',
+  open: 'Sblocca nel Negozio',
+  buy: 'Acquista {{name}} · {{price}}',
+  owned: '{{name}}: estensione attiva',
+  notOnSale: 'Questa estensione non è al momento in vendita.',
+  pending: 'L’acquisto è in attesa di approvazione',
+  pendingHint: 'Si sblocca da solo quando lo store conferma il pagamento.',
+  failed: 'L’acquisto non è andato a buon fine',
+  unreachable: 'Lo store non è raggiungibile',
+  restore: 'Ripristina gli acquisti',
+  restored: 'I tuoi acquisti sono stati ripristinati',
+  nothingToRestore: 'Lo store non ha trovato acquisti per questo account',
+  terms:
+    'Ogni estensione si paga una volta sola, senza abbonamento. Dopo l’acquisto funziona anche senza connessione.',
+  cabinets: {
+    name: 'Armadietti',
+    tagline: 'Sai sempre che cosa hai e quando scade.',
+    reminders: 'Promemoria di scadenza',
+    remindersText: '30 giorni prima e il giorno stesso, anche per i flaconi aperti.',
+    scan: 'Basta una scansione',
+    scanText: 'Con il codice quadrato GS1, scadenza e lotto si compilano da soli.',
+    anything: 'Casa, borsa, studio',
+    anythingText:
+      'Tutti gli armadietti che vuoi, anche con prodotti tuoi. Si sincronizzano e si stampano.',
+  },
+  parapharmacy: {
+    name: 'Parafarmaci',
+    tagline: 'Integratori e dispositivi medici, senza connessione.',
+    productsText: 'Nella ricerca, in Sfoglia e con lo scanner.',
+    sheets: 'Schede informative',
+    sheetsText: 'Con ricerca nel testo, per i prodotti che ne hanno una.',
+  },
+};
