@@ -1,9 +1,11 @@
 import { createContext, type ComponentType } from 'react';
 import { useProvided } from '@/hooks/useProvided';
+import type { Billing } from '@/services/billing';
 import type { CameraViewProps } from '@/services/camera';
 import type { Database } from '@/services/catalogue/database';
 import type { PermissionGate } from '@/services/permission';
 import type { StoreEnvironment } from '@/services/records/recordStore';
+import type { Reminders } from '@/services/reminders/reminders';
 
 /** All that the app needs from the phone. The entry point hands it in. */
 export interface Services extends StoreEnvironment {
@@ -16,6 +18,8 @@ export interface Services extends StoreEnvironment {
   hapticTick(): void;
   CameraView: ComponentType<CameraViewProps>;
   cameraPermission: PermissionGate;
+  billing: Billing;
+  reminders: Reminders;
 }
 
 const ServicesContext = createContext<Services | null>(null);

@@ -7,8 +7,13 @@ import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { openBrowserDatabase } from './browser/browserDatabase';
 import { SampleCameraView } from './browser/SampleCameraView';
+import { DevPanel } from './DevPanel';
+import { MemoryReminders } from './standIns/memoryReminders';
+import { TestStore } from './standIns/testStore';
 
-const onPhone: Services = { ...phoneServices };
+const billing = new TestStore();
+
+const onPhone: Services = { ...phoneServices, billing };
 
 const grant = async () => ({ granted: true, canAskAgain: true });
 const alwaysGranted = { read: grant, ask: grant };
@@ -19,6 +24,17 @@ const inBrowser: Services = {
   readInstallId: async () => 'browser',
   CameraView: SampleCameraView,
   cameraPermission: alwaysGranted,
+  reminders: new MemoryReminders(alwaysGranted),
 };
 
-registerRootComponent(() => <AppRoot services={Platform.OS === 'web' ? inBrowser : onPhone} />);
+const devActions = {
+  'Refund cabinets': () => billing.setOwned('cabinets', false),
+  'Refund parapharmacy': () => billing.setOwned('parapharmacy', false),
+};
+
+registerRootComponent(() => (
+  <>
+    <AppRoot services={Platform.OS === 'web' ? inBrowser : onPhone} />
+    <DevPanel actions={devActions} />
+  </>
+));

@@ -40,6 +40,25 @@ export default function BrowseTab() {
               caption={t('regulatorNotes.count', { count: counts.notes })}
               onPress={() => router.push('/regulator-notes')}
             />
+            {counts.parapharmacy === null ? (
+              <Tile
+                icon="lock"
+                tone="grey"
+                label={t('store.parapharmacy.name')}
+                caption={t('store.open')}
+                onPress={() =>
+                  router.push({ pathname: '/store', params: { first: 'parapharmacy' } })
+                }
+              />
+            ) : (
+              <Tile
+                icon="leaf"
+                tone="green"
+                label={t('store.parapharmacy.name')}
+                caption={t('browse.products', { count: counts.parapharmacy })}
+                onPress={() => router.push('/parapharmacy')}
+              />
+            )}
           </Pair>
         ) : (
           <LoadState load={load} />

@@ -1,6 +1,8 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { RemindersOffNotice } from '@/components/cabinet/RemindersOffNotice';
 import { DataDateSection } from '@/components/more/DataDateSection';
+import { NotificationsRow } from '@/components/more/NotificationsRow';
 import { CorruptRecordsNotice } from '@/components/shell/CorruptRecordsNotice';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
@@ -15,6 +17,7 @@ export default function MoreTab() {
     <Screen title={t('tabs.more')} leading={null}>
       <ScrollPage>
         <CorruptRecordsNotice />
+        <RemindersOffNotice />
         <DataDateSection />
         <Section title={t('more.tools')}>
           <Row
@@ -42,6 +45,14 @@ export default function MoreTab() {
           />
         </Section>
         <Section title={t('common.appName')}>
+          <Row
+            icon="shopping-bag"
+            tone="green"
+            title={t('store.title')}
+            subtitle={t('store.rowHint')}
+            onPress={() => router.push('/store')}
+          />
+          <NotificationsRow />
           <Row icon="info" title={t('about.title')} onPress={() => router.push('/about')} />
         </Section>
       </ScrollPage>

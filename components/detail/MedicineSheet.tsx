@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AddToCabinetRow } from '@/components/cabinet/AddToCabinetRow';
 import { StarButton } from '@/components/favourites/StarButton';
 import { MedicineBadges } from '@/components/medicine/MedicineBadges';
 import { NoteRow } from '@/components/notes/NoteRow';
@@ -46,6 +47,7 @@ export function MedicineSheet({ medicine }: MedicineSheetProps) {
           <ReferenceTiles medicine={medicine} />
           <Section>
             <NoteRow aic={medicine.aic} />
+            <AddToCabinetRow aic={medicine.aic} />
           </Section>
         </View>
         <SheetTable medicine={medicine} />

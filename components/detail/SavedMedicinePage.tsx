@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StarButton } from '@/components/favourites/StarButton';
 import { NoteRow } from '@/components/notes/NoteRow';
+import { ScanNotice } from '@/components/scanner/ScanNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
 import { GradientHeading } from '@/components/ui/GradientHeading';
@@ -13,10 +14,11 @@ import { FieldRow } from './FieldRow';
 
 interface SavedMedicinePageProps {
   medicine: KnownMedicine;
+  isLocked: boolean;
 }
 
-/** Detail for a pack that the catalogue has dropped. */
-export function SavedMedicinePage({ medicine }: SavedMedicinePageProps) {
+/** Detail for a pack that the catalogue has dropped, or that a refund has locked. */
+export function SavedMedicinePage({ medicine, isLocked }: SavedMedicinePageProps) {
   const { t } = useTranslation();
 
   return (
@@ -27,7 +29,11 @@ export function SavedMedicinePage({ medicine }: SavedMedicinePageProps) {
             {medicine.pack}
           </AppText>
         </GradientHeading>
-        <Banner tone="amber" title={t('favourites.gone')} text={t('favourites.goneHint')} />
+        {isLocked ? (
+          <ScanNotice problem="locked" />
+        ) : (
+          <Banner tone="amber" title={t('favourites.gone')} text={t('favourites.goneHint')} />
+        )}
         <Section>
           {savedFields(medicine, t).map((field) => (
             <FieldRow key={field.key} field={field} />

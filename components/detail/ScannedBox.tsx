@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { useBoxParams } from '@/hooks/useBoxParams';
 import { useToday } from '@/hooks/useToday';
-import { expiryStatus, lastDayOf } from '@/utils/expiry';
+import { expiryStatusOn, lastDayOf } from '@/utils/expiry';
 import { formatDate } from '@/utils/format';
 
 export function ScannedBox() {
@@ -15,7 +15,7 @@ export function ScannedBox() {
   const lotText = lot === null ? undefined : t('scanner.lot', { lot });
   if (expiry === null) return <Banner tone="grey" title={t('scanner.noExpiry')} text={lotText} />;
 
-  const isExpired = expiryStatus(lastDayOf(expiry), today) === 'expired';
+  const isExpired = expiryStatusOn(today)(lastDayOf(expiry)) === 'expired';
   const date = formatDate(t, lastDayOf(expiry));
   return (
     <Banner

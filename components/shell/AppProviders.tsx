@@ -1,8 +1,11 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { CabinetsProvider } from '@/context/CabinetsContext';
 import { CatalogueProvider } from '@/context/CatalogueContext';
+import { EntitlementsProvider } from '@/context/EntitlementsContext';
 import { LanguageProvider } from '@/context/LanguageContext';
+import { RemindersProvider } from '@/context/RemindersContext';
 import { ToastProvider } from '@/context/ToastContext';
 import { UserDataProvider } from '@/context/UserDataContext';
 import { ToastHost } from './ToastHost';
@@ -12,12 +15,18 @@ export function AppProviders({ children }: PropsWithChildren) {
     <GestureHandlerRootView>
       <LanguageProvider>
         <ToastProvider>
-          <CatalogueProvider>
-            <UserDataProvider>
-              {/* Sheets are drawn here, so every other provider must stand outside it. */}
-              <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-            </UserDataProvider>
-          </CatalogueProvider>
+          <EntitlementsProvider>
+            <CatalogueProvider>
+              <UserDataProvider>
+                <CabinetsProvider>
+                  <RemindersProvider>
+                    {/* Sheets are drawn here, so every other provider must stand outside it. */}
+                    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                  </RemindersProvider>
+                </CabinetsProvider>
+              </UserDataProvider>
+            </CatalogueProvider>
+          </EntitlementsProvider>
           <ToastHost />
         </ToastProvider>
       </LanguageProvider>

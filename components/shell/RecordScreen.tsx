@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Screen } from '@/components/ui/Screen';
 import { useUserData } from '@/context/UserDataContext';
@@ -12,6 +13,7 @@ interface RecordScreenProps<Subject> {
 /** A screen about one thing that the user saved, which may since have been deleted. */
 export function RecordScreen<Subject>({ subject, children }: RecordScreenProps<Subject>) {
   const { loading } = useUserData();
+  const isFocused = useIsFocused();
 
   if (loading.status !== 'ready')
     return (
@@ -19,5 +21,6 @@ export function RecordScreen<Subject>({ subject, children }: RecordScreenProps<S
         <UserDataGate />
       </Screen>
     );
-  return subject === undefined ? <NotFound /> : children(subject);
+  // A screen that has just deleted its subject is still sliding away.
+  return subject === undefined ? isFocused && <NotFound /> : children(subject);
 }

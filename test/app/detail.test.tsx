@@ -36,11 +36,8 @@ test('an Italian phone gets Italian prices', async () => {
   expect(screen.getByText('3,10 €')).toBeVisible();
 });
 
-test.each(['/medicine/000000000', '/nowhere', `/medicine/${SAMPLE.supplement}`])(
-  '%s is not found',
-  async (url) => {
-    await startApp(url);
+test.each(['/medicine/000000000', '/nowhere'])('%s is not found', async (url) => {
+  await startApp(url);
 
-    expect(screen.getByText('There is nothing at this address')).toBeVisible();
-  },
-);
+  expect(screen.getByText('There is nothing at this address')).toBeVisible();
+});

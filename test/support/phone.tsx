@@ -1,9 +1,11 @@
 import { BottomSheetBackdrop, BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { ServicesProvider, type Services } from '@/context/ServicesContext';
+import { MemoryReminders } from '@/dev/standIns/memoryReminders';
 import { FakeCameraView } from './camera';
 import { sampleDatabase } from './catalogues';
 import { FakePermission } from './fakePermission';
+import { ScriptedBilling } from './scriptedBilling';
 import { anEnvironment } from './stores';
 
 const FRAME_MS = 20;
@@ -17,7 +19,10 @@ beforeEach(() => {
 
 /** One phone's services. Starting the app twice on the same phone is a restart. */
 export function aPhone() {
-  return {
+  const notificationPermission = new FakePermission();
+  const services = {
+    billing: new ScriptedBilling(),
+    reminders: new MemoryReminders(notificationPermission),
     openDatabase: async () => sampleDatabase(),
     languageTags: ['en-GB'],
     ...anEnvironment(),
@@ -28,7 +33,10 @@ export function aPhone() {
     cameraPermission: new FakePermission(),
     openUrl: jest.fn(async (_url: string) => {}),
   } satisfies Services;
+  return { ...services, notificationPermission };
 }
+
+export type Phone = ReturnType<typeof aPhone>;
 
 export async function wait(milliseconds = 0): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));

@@ -13,6 +13,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 
+// Its Android module throws at import without the native side.
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 setUpTests();
 // Fake time, so a longer wait costs nothing.
 configure({ asyncUtilTimeout: 5000 });

@@ -4,7 +4,11 @@ import { RouteMedicine } from '@/components/medicine/RouteMedicine';
 
 export default function DetailRoute() {
   return (
-    <RouteMedicine whenOnlySaved={(medicine) => <SavedMedicinePage medicine={medicine} />}>
+    <RouteMedicine
+      whenOnlySaved={(medicine, isLocked) => (
+        <SavedMedicinePage medicine={medicine} isLocked={isLocked} />
+      )}
+    >
       {(medicine) => <MedicineSheet medicine={medicine} />}
     </RouteMedicine>
   );
