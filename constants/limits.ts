@@ -21,3 +21,6 @@ export const MAX_COUNT = 999;
 export const REMINDER_HOUR = 9;
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 export const MAX_REMINDERS = 60;
+
+/** Of a sync file or a backup. */
+export const MAX_FILE_MB = 25;

@@ -3,9 +3,11 @@ import { useProvided } from '@/hooks/useProvided';
 import type { Billing } from '@/services/billing';
 import type { CameraViewProps } from '@/services/camera';
 import type { Database } from '@/services/catalogue/database';
+import type { Files } from '@/services/files';
 import type { PermissionGate } from '@/services/permission';
 import type { StoreEnvironment } from '@/services/records/recordStore';
 import type { Reminders } from '@/services/reminders/reminders';
+import type { SyncStore } from '@/services/sync/syncStore';
 
 /** All that the app needs from the phone. The entry point hands it in. */
 export interface Services extends StoreEnvironment {
@@ -20,6 +22,9 @@ export interface Services extends StoreEnvironment {
   cameraPermission: PermissionGate;
   billing: Billing;
   reminders: Reminders;
+  syncStore: SyncStore;
+  onReconnect(listener: () => void): () => void;
+  files: Files;
 }
 
 const ServicesContext = createContext<Services | null>(null);

@@ -3,17 +3,24 @@ import catalogueAsset from '@/assets/catalogue.db';
 import { AppRoot } from '@/components/shell/AppRoot';
 import type { Services } from '@/context/ServicesContext';
 import { phoneServices } from '@/services/device/phoneServices';
+import { FileSyncStore } from '@/services/sync/fileSyncStore';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { openBrowserDatabase } from './browser/browserDatabase';
 import { SampleCameraView } from './browser/SampleCameraView';
 import { DevPanel } from './DevPanel';
+import { MemoryCloud } from './standIns/memoryCloud';
 import { MemoryReminders } from './standIns/memoryReminders';
 import { TestStore } from './standIns/testStore';
 
 const billing = new TestStore();
+const cloud = new MemoryCloud();
 
-const onPhone: Services = { ...phoneServices, billing };
+const onPhone: Services = {
+  ...phoneServices,
+  billing,
+  syncStore: new FileSyncStore(cloud, async () => 'dev'),
+};
 
 const grant = async () => ({ granted: true, canAskAgain: true });
 const alwaysGranted = { read: grant, ask: grant };
@@ -30,6 +37,10 @@ const inBrowser: Services = {
 const devActions = {
   'Refund cabinets': () => billing.setOwned('cabinets', false),
   'Refund parapharmacy': () => billing.setOwned('parapharmacy', false),
+  'Cloud: fail or recover': () => (cloud.isFailing = !cloud.isFailing),
+  'Cloud: slow or fast': () => (cloud.delayMs = cloud.delayMs > 0 ? 0 : 3000),
+  'Cloud: sign out': () => (cloud.signedInAs = null),
+  'Cloud: another account': () => (cloud.signedInAs = 'other@albarello.example'),
 };
 
 registerRootComponent(() => (

@@ -1,9 +1,12 @@
 import { useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { RemindersOffNotice } from '@/components/cabinet/RemindersOffNotice';
+import { BackupSection } from '@/components/more/BackupSection';
 import { DataDateSection } from '@/components/more/DataDateSection';
 import { NotificationsRow } from '@/components/more/NotificationsRow';
+import { SyncSection } from '@/components/more/SyncSection';
 import { CorruptRecordsNotice } from '@/components/shell/CorruptRecordsNotice';
+import { UserDataGate } from '@/components/shell/UserDataGate';
 import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollPage } from '@/components/ui/ScrollPage';
@@ -44,6 +47,10 @@ export default function MoreTab() {
             onPress={() => router.push('/history')}
           />
         </Section>
+        <UserDataGate>
+          <SyncSection />
+          <BackupSection />
+        </UserDataGate>
         <Section title={t('common.appName')}>
           <Row
             icon="shopping-bag"

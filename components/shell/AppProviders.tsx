@@ -6,6 +6,7 @@ import { CatalogueProvider } from '@/context/CatalogueContext';
 import { EntitlementsProvider } from '@/context/EntitlementsContext';
 import { LanguageProvider } from '@/context/LanguageContext';
 import { RemindersProvider } from '@/context/RemindersContext';
+import { SyncProvider } from '@/context/SyncContext';
 import { ToastProvider } from '@/context/ToastContext';
 import { UserDataProvider } from '@/context/UserDataContext';
 import { ToastHost } from './ToastHost';
@@ -20,8 +21,10 @@ export function AppProviders({ children }: PropsWithChildren) {
               <UserDataProvider>
                 <CabinetsProvider>
                   <RemindersProvider>
-                    {/* Sheets are drawn here, so every other provider must stand outside it. */}
-                    <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                    <SyncProvider>
+                      {/* Sheets are drawn here, so every other provider must stand outside it. */}
+                      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                    </SyncProvider>
                   </RemindersProvider>
                 </CabinetsProvider>
               </UserDataProvider>

@@ -1,4 +1,5 @@
 import { about } from './about';
+import { backup } from './backup';
 import { browse } from './browse';
 import { cabinets } from './cabinets';
 import { check } from './check';
@@ -22,11 +23,13 @@ import { scanner } from './scanner';
 import { search } from './search';
 import { sheet } from './sheet';
 import { store } from './store';
+import { sync } from './sync';
 import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
 
 export const en = {
   about,
+  backup,
   browse,
   cabinets,
   check,
@@ -50,6 +53,7 @@ export const en = {
   search,
   sheet,
   store,
+  sync,
   tabs,
   vocabulary,
 };

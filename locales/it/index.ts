@@ -1,5 +1,6 @@
 import type { en } from '@/locales/en';
 import { about } from './about';
+import { backup } from './backup';
 import { browse } from './browse';
 import { cabinets } from './cabinets';
 import { check } from './check';
@@ -23,11 +24,13 @@ import { scanner } from './scanner';
 import { search } from './search';
 import { sheet } from './sheet';
 import { store } from './store';
+import { sync } from './sync';
 import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
 
 export const it: typeof en = {
   about,
+  backup,
   browse,
   cabinets,
   check,
@@ -51,6 +54,7 @@ export const it: typeof en = {
   search,
   sheet,
   store,
+  sync,
   tabs,
   vocabulary,
 };

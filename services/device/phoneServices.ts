@@ -8,8 +8,10 @@ import catalogueAsset from '@/assets/catalogue.db';
 import { createI18n } from '@/services/i18n';
 import { cameraPermission, DeviceCameraView } from './camera';
 import { openBundledDatabase } from './catalogueDatabase';
+import { deviceFiles } from './deviceFiles';
 import { readInstallId } from './installId';
 import { localReminders } from './localReminders';
+import { onReconnect } from './reconnection';
 
 const languageTags = getLocales().map(({ languageTag }) => languageTag);
 
@@ -27,5 +29,7 @@ export const phoneServices = {
   hapticTick: () => void impactAsync(),
   CameraView: DeviceCameraView,
   cameraPermission,
+  onReconnect,
+  files: deviceFiles,
   reminders: localReminders(createI18n(languageTags).t('reminders.title')),
 };

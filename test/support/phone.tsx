@@ -1,9 +1,12 @@
 import { BottomSheetBackdrop, BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { ServicesProvider, type Services } from '@/context/ServicesContext';
+import { MemoryCloud, type CloudFiles } from '@/dev/standIns/memoryCloud';
 import { MemoryReminders } from '@/dev/standIns/memoryReminders';
+import { FileSyncStore } from '@/services/sync/fileSyncStore';
 import { FakeCameraView } from './camera';
 import { sampleDatabase } from './catalogues';
+import { FakeFiles } from './fakeFiles';
 import { FakePermission } from './fakePermission';
 import { ScriptedBilling } from './scriptedBilling';
 import { anEnvironment } from './stores';
@@ -18,14 +21,19 @@ beforeEach(() => {
 });
 
 /** One phone's services. Starting the app twice on the same phone is a restart. */
-export function aPhone() {
+export function aPhone(cloudFiles?: CloudFiles) {
+  const environment = anEnvironment();
+  const cloud = new MemoryCloud(cloudFiles);
   const notificationPermission = new FakePermission();
   const services = {
     billing: new ScriptedBilling(),
     reminders: new MemoryReminders(notificationPermission),
     openDatabase: async () => sampleDatabase(),
     languageTags: ['en-GB'],
-    ...anEnvironment(),
+    ...environment,
+    syncStore: new FileSyncStore(cloud, environment.readInstallId),
+    onReconnect: jest.fn((_listener: () => void) => () => {}),
+    files: new FakeFiles(),
     appVersion: '1.0.0',
     openSettings: jest.fn(),
     hapticTick: jest.fn(),
@@ -33,7 +41,7 @@ export function aPhone() {
     cameraPermission: new FakePermission(),
     openUrl: jest.fn(async (_url: string) => {}),
   } satisfies Services;
-  return { ...services, notificationPermission };
+  return { ...services, notificationPermission, cloud };
 }
 
 export type Phone = ReturnType<typeof aPhone>;

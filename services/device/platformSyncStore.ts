@@ -1,0 +1,20 @@
+import { Platform } from 'react-native';
+import { FileSyncStore } from '@/services/sync/fileSyncStore';
+import type { SyncStore } from '@/services/sync/syncStore';
+import { driveFolder } from './driveFolder';
+import type { GoogleAccount } from './driveRequest';
+import { iCloudFolder } from './iCloudFolder';
+import { readInstallId } from './installId';
+
+function loadGoogleAccount(): GoogleAccount {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- It is not linked on iOS, where importing it throws.
+  const library: {
+    GoogleSignin: GoogleAccount;
+  } = require('@react-native-google-signin/google-signin');
+  return library.GoogleSignin;
+}
+
+export function platformSyncStore(): SyncStore {
+  const folder = Platform.OS === 'ios' ? iCloudFolder : driveFolder(loadGoogleAccount());
+  return new FileSyncStore(folder, readInstallId);
+}
