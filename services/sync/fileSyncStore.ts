@@ -50,11 +50,8 @@ export class FileSyncStore implements SyncStore {
       ...Object.keys(seen),
       ...(this.lastWritten ? [this.lastWritten.file.id] : []),
     ];
-    if (expectedIds.some((id) => !(id in versions))) {
-      // A file is gone or spoilt, so nothing seen earlier can be counted on.
-      this.lastWritten = undefined;
-      return this.pull(null);
-    }
+    // Once a file is gone or spoilt, nothing seen earlier can be counted on.
+    if (since !== null && expectedIds.some((id) => !(id in versions))) return this.pull(null);
     return {
       records: contents.flat(),
       cursor: JSON.stringify(versions),
