@@ -7,15 +7,16 @@ import type { Files } from '@/services/files';
 import type { PermissionGate } from '@/services/permission';
 import type { StoreEnvironment } from '@/services/records/recordStore';
 import type { Reminders } from '@/services/reminders/reminders';
+import type { Outlets } from '@/services/share/send';
 import type { SyncStore } from '@/services/sync/syncStore';
+import type { Wallet } from '@/services/wallet';
 
 /** All that the app needs from the phone. The entry point hands it in. */
-export interface Services extends StoreEnvironment {
+export interface Services extends StoreEnvironment, Outlets {
   appVersion: string | undefined;
   openDatabase(): Promise<Database>;
   /** The phone's languages, most preferred first. */
   languageTags: string[];
-  openUrl(url: string): Promise<unknown>;
   openSettings(): void;
   hapticTick(): void;
   CameraView: ComponentType<CameraViewProps>;
@@ -25,6 +26,7 @@ export interface Services extends StoreEnvironment {
   syncStore: SyncStore;
   onReconnect(listener: () => void): () => void;
   files: Files;
+  wallet: Wallet;
 }
 
 const ServicesContext = createContext<Services | null>(null);

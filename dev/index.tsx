@@ -7,6 +7,7 @@ import { FileSyncStore } from '@/services/sync/fileSyncStore';
 import { registerRootComponent } from 'expo';
 import { Platform } from 'react-native';
 import { openBrowserDatabase } from './browser/browserDatabase';
+import { browserFiles, browserPrinter } from './browser/browserOutlets';
 import { SampleCameraView } from './browser/SampleCameraView';
 import { DevPanel } from './DevPanel';
 import { MemoryCloud } from './standIns/memoryCloud';
@@ -20,6 +21,7 @@ const onPhone: Services = {
   ...phoneServices,
   billing,
   syncStore: new FileSyncStore(cloud, async () => 'dev'),
+  wallet: { canAdd: async () => true, add: async () => true },
 };
 
 const grant = async () => ({ granted: true, canAskAgain: true });
@@ -29,6 +31,8 @@ const inBrowser: Services = {
   ...onPhone,
   openDatabase: () => openBrowserDatabase(catalogueAsset),
   readInstallId: async () => 'browser',
+  printer: browserPrinter,
+  files: browserFiles,
   CameraView: SampleCameraView,
   cameraPermission: alwaysGranted,
   reminders: new MemoryReminders(alwaysGranted),

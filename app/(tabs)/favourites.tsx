@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FavouriteCard } from '@/components/favourites/FavouriteCard';
 import { LabelChips } from '@/components/favourites/LabelChips';
 import { LabelWarnings } from '@/components/favourites/LabelWarnings';
+import { ShareLabelButton } from '@/components/share/ShareLabelButton';
 import { CorruptRecordsNotice } from '@/components/shell/CorruptRecordsNotice';
 import { UserDataGate } from '@/components/shell/UserDataGate';
 import { IconButton } from '@/components/ui/IconButton';
@@ -33,11 +34,14 @@ export default function FavouritesTab() {
       title={t('tabs.favourites')}
       leading={null}
       actions={
-        <IconButton
-          icon="tags"
-          label={t('favourites.manageLabels')}
-          onPress={() => router.push('/labels')}
-        />
+        <>
+          {selected && selected.medicines.length > 0 && <ShareLabelButton list={selected} />}
+          <IconButton
+            icon="tags"
+            label={t('favourites.manageLabels')}
+            onPress={() => router.push('/labels')}
+          />
+        </>
       }
       pinned={<LabelChips lists={lists} selectedId={selected?.id} onSelect={setSelectedId} />}
     >

@@ -2,6 +2,7 @@ import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MedicinePicker, type PickMethod } from '@/components/medicine/MedicinePicker';
+import { ShareButton } from '@/components/share/ShareButton';
 import { GradientHeading } from '@/components/ui/GradientHeading';
 import { GradientScreen } from '@/components/ui/GradientScreen';
 import { List } from '@/components/ui/List';
@@ -12,7 +13,9 @@ import { useCabinets } from '@/context/CabinetsContext';
 import { toBoxParams } from '@/hooks/useBoxParams';
 import { useGoBack } from '@/hooks/useGoBack';
 import { useScrolledTitle } from '@/hooks/useScrolledTitle';
+import { useToday } from '@/hooks/useToday';
 import type { Cabinet } from '@/services/cabinets/items';
+import { cabinetPrintout } from '@/services/share/cabinetPrintout';
 import { AddItemButton } from './AddItemButton';
 import { CabinetStats } from './CabinetStats';
 import { ItemCard } from './ItemCard';
@@ -27,6 +30,7 @@ export function CabinetPage({ cabinet }: CabinetPageProps) {
   const { t } = useTranslation();
   const router = useRouter();
   const goBack = useGoBack();
+  const today = useToday();
   const { editor, isEditable } = useCabinets();
   const { id, name, items } = cabinet;
   const { barTitle, onScroll } = useScrolledTitle(name);
@@ -55,15 +59,22 @@ export function CabinetPage({ cabinet }: CabinetPageProps) {
     <GradientScreen
       title={barTitle}
       actions={
-        isEditable && (
-          <ManageButtons
+        <>
+          {isEditable && (
+            <ManageButtons
+              look="onHeader"
+              name={name}
+              consequence={t('cabinets.deleteText')}
+              onRename={(typed) => editor.nameCabinet(id, typed)}
+              onDelete={leaveThenDelete}
+            />
+          )}
+          <ShareButton
             look="onHeader"
-            name={name}
-            consequence={t('cabinets.deleteText')}
-            onRename={(typed) => editor.nameCabinet(id, typed)}
-            onDelete={leaveThenDelete}
+            parts={[]}
+            compose={(catalogue) => cabinetPrintout(catalogue, cabinet, today, t)}
           />
-        )
+        </>
       }
     >
       <List

@@ -1,20 +1,19 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AddToCabinetRow } from '@/components/cabinet/AddToCabinetRow';
 import { StarButton } from '@/components/favourites/StarButton';
 import { MedicineBadges } from '@/components/medicine/MedicineBadges';
-import { NoteRow } from '@/components/notes/NoteRow';
+import { ShareMedicineButton } from '@/components/share/ShareMedicineButton';
 import { AppText } from '@/components/ui/AppText';
 import { GradientHeading } from '@/components/ui/GradientHeading';
 import { GradientScreen } from '@/components/ui/GradientScreen';
 import { ScrollPage } from '@/components/ui/ScrollPage';
-import { Section } from '@/components/ui/Section';
 import { SPACE } from '@/constants/theme';
 import { useUserData } from '@/context/UserDataContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useScrolledTitle } from '@/hooks/useScrolledTitle';
 import type { Medicine } from '@/services/catalogue/medicine';
 import { recordView } from '@/services/userData/history';
+import { PersonalActions } from './PersonalActions';
 import { PriceCard } from './PriceCard';
 import { ReferenceTiles } from './ReferenceTiles';
 import { RelatedLinks } from './RelatedLinks';
@@ -33,7 +32,15 @@ export function MedicineSheet({ medicine }: MedicineSheetProps) {
   useEffect(() => void attempt(recordView(store, medicine)), [attempt, store, medicine]);
 
   return (
-    <GradientScreen title={barTitle} actions={<StarButton medicine={medicine} />}>
+    <GradientScreen
+      title={barTitle}
+      actions={
+        <>
+          <StarButton medicine={medicine} />
+          <ShareMedicineButton medicine={medicine} />
+        </>
+      }
+    >
       <ScrollPage onScroll={onScroll}>
         <View style={styles.top}>
           <GradientHeading title={medicine.name}>
@@ -45,10 +52,7 @@ export function MedicineSheet({ medicine }: MedicineSheetProps) {
           <ScannedBox />
           <PriceCard medicine={medicine} />
           <ReferenceTiles medicine={medicine} />
-          <Section>
-            <NoteRow aic={medicine.aic} />
-            <AddToCabinetRow aic={medicine.aic} />
-          </Section>
+          <PersonalActions medicine={medicine} />
         </View>
         <SheetTable medicine={medicine} />
         <RelatedLinks medicine={medicine} />

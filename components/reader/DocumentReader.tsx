@@ -9,7 +9,8 @@ import { StateView } from '@/components/ui/StateView';
 import { MAX_QUERY_LENGTH } from '@/constants/limits';
 import type { DocumentKind } from '@/constants/vocabulary';
 import { useLookup } from '@/hooks/useLookup';
-import { readDocument } from '@/services/catalogue/documents';
+import { Banner } from '@/components/ui/Banner';
+import { holdsSeveralLeaflets, readDocument } from '@/services/catalogue/documents';
 import type { Medicine } from '@/services/catalogue/medicine';
 import { describeEdition, documentTitle } from '@/services/documentWording';
 import { OfficialLink } from './OfficialLink';
@@ -56,6 +57,9 @@ export function DocumentReader({ medicine, kind }: DocumentReaderProps) {
           <AppText variant="caption" colour="grey">
             {describeEdition(document, t)}
           </AppText>
+          {holdsSeveralLeaflets(document) && (
+            <Banner tone="amber" text={t('reader.severalLeaflets')} />
+          )}
         </Reader>
       )}
     </LoadedScreen>

@@ -40,6 +40,7 @@ export function ToastHost() {
         <View
           style={[
             styles.toast,
+            !toast.action && styles.untouchable,
             { backgroundColor: palette.text, marginBottom: bottom + CLEAR_OF_TAB_BAR },
           ]}
         >
@@ -62,6 +63,7 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   layer: { justifyContent: 'flex-end', paddingHorizontal: SPACE.gutter, pointerEvents: 'box-none' },
   toast: { ...COLUMN, flexDirection: 'row', alignItems: 'center', borderRadius: RADIUS.control },
+  untouchable: { pointerEvents: 'none' },
   message: { flex: 1, padding: SPACE.card },
   action: { justifyContent: 'center', paddingRight: SPACE.card },
   actionLabel: { textDecorationLine: 'underline' },

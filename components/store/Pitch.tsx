@@ -19,6 +19,7 @@ interface PitchProps {
 export function Pitch({ productId, children }: PitchProps) {
   const { t } = useTranslation();
   const catalogue = useCatalogue().value;
+  const count = catalogue ? countParapharmacy(catalogue) : 0;
   const isCabinets = productId === 'cabinets';
 
   return (
@@ -59,10 +60,10 @@ export function Pitch({ productId, children }: PitchProps) {
         </Section>
       ) : (
         <Section>
-          {catalogue && (
+          {count > 0 && (
             <Row
               icon="search"
-              title={t('browse.products', { count: countParapharmacy(catalogue) })}
+              title={t('browse.products', { count })}
               subtitle={t('store.parapharmacy.productsText')}
             />
           )}

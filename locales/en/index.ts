@@ -21,11 +21,13 @@ import { related } from './related';
 import { reminders } from './reminders';
 import { scanner } from './scanner';
 import { search } from './search';
+import { share } from './share';
 import { sheet } from './sheet';
 import { store } from './store';
 import { sync } from './sync';
 import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
+import { wallet } from './wallet';
 
 export const en = {
   about,
@@ -51,9 +53,11 @@ export const en = {
   reminders,
   scanner,
   search,
+  share,
   sheet,
   store,
   sync,
   tabs,
   vocabulary,
+  wallet,
 };

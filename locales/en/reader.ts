@@ -14,4 +14,6 @@ export const reader = {
   missingHint: 'The catalogue does not hold this text for this product.',
   officialPdf: 'Open AIFA’s official PDF',
   needsConnection: 'Needs a connection',
+  severalLeaflets:
+    'This text holds several leaflets. Check that you are reading the one for your strength and form.',
 };

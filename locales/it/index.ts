@@ -22,11 +22,13 @@ import { related } from './related';
 import { reminders } from './reminders';
 import { scanner } from './scanner';
 import { search } from './search';
+import { share } from './share';
 import { sheet } from './sheet';
 import { store } from './store';
 import { sync } from './sync';
 import { tabs } from './tabs';
 import { vocabulary } from './vocabulary';
+import { wallet } from './wallet';
 
 export const it: typeof en = {
   about,
@@ -52,9 +54,11 @@ export const it: typeof en = {
   reminders,
   scanner,
   search,
+  share,
   sheet,
   store,
   sync,
   tabs,
   vocabulary,
+  wallet,
 };

@@ -14,4 +14,6 @@ export const reader = {
   missingHint: 'Il prontuario non contiene questo testo per questo prodotto.',
   officialPdf: 'Apri il PDF ufficiale AIFA',
   needsConnection: 'Serve la connessione',
+  severalLeaflets:
+    'Questo testo contiene più foglietti. Controlla di leggere quello del tuo dosaggio e della tua forma.',
 };

@@ -1,4 +1,4 @@
-import type { Prose } from '@/services/catalogue/documents';
+import { LEAFLET_START, type Prose } from '@/services/catalogue/documents';
 
 const BULLET = /^[-–−•▪◦●➢*]/;
 const NUMBERED = /^\d{1,2}[.)]\s/;
@@ -7,7 +7,6 @@ const NUMBERED_SECTION =
 const NAMED_SECTION =
   /^(Avvertenze e precauzioni|Altri medicinali e |Gravidanza(,| e) allattamento|Guida di veicoli e )/;
 const CAPITALS = /^[A-ZÀ-Ù][A-ZÀ-Ù'’, ]{5,}$/;
-const LEAFLET_START = /^foglio illustrativo(:|$)/i;
 const MAX_HEADING_LENGTH = 100;
 /** A line shorter than this ended because its author ended it, not because the page did. */
 const FULL_LINE_LENGTH = 70;

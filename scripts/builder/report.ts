@@ -34,6 +34,7 @@ const COVERAGE = {
   'regulator notes': 'id IN (SELECT medicineId FROM medicineNotes)',
   leaflet: 'leafletId IS NOT NULL',
   pharmacology: 'pharmacologyId IS NOT NULL',
+  'Apple Wallet pass': 'id IN (SELECT medicineId FROM passes)',
 };
 
 export type Coverage = Record<keyof typeof COVERAGE, number>;

@@ -9,6 +9,13 @@ export interface Prose {
   headings: number[];
 }
 
+export const LEAFLET_START = /^foglio illustrativo(:|$)/i;
+
+/** AIFA publishes a product's leaflets end to end, one for each strength or form. */
+export function holdsSeveralLeaflets({ paragraphs }: Prose): boolean {
+  return paragraphs.filter((paragraph) => LEAFLET_START.test(paragraph)).length > 1;
+}
+
 export interface MedicineDocument extends Prose {
   date: string | null;
   source: string | null;

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
 import { impactAsync } from 'expo-haptics';
@@ -9,6 +10,7 @@ import { createI18n } from '@/services/i18n';
 import { cameraPermission, DeviceCameraView } from './camera';
 import { openBundledDatabase } from './catalogueDatabase';
 import { deviceFiles } from './deviceFiles';
+import { devicePrinter } from './devicePrinter';
 import { readInstallId } from './installId';
 import { localReminders } from './localReminders';
 import { onReconnect } from './reconnection';
@@ -31,5 +33,7 @@ export const phoneServices = {
   cameraPermission,
   onReconnect,
   files: deviceFiles,
+  printer: devicePrinter,
+  copyText: setStringAsync,
   reminders: localReminders(createI18n(languageTags).t('reminders.title')),
 };

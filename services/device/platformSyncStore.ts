@@ -7,7 +7,6 @@ import { iCloudFolder } from './iCloudFolder';
 import { readInstallId } from './installId';
 
 function loadGoogleAccount(): GoogleAccount {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- It is not linked on iOS, where importing it throws.
   const library: {
     GoogleSignin: GoogleAccount;
   } = require('@react-native-google-signin/google-signin');

@@ -89,6 +89,18 @@ describe('the reader', () => {
     ).toBeOnTheScreen();
   });
 
+  test('a text that holds a leaflet for each strength says so', async () => {
+    const pack = aPack();
+    const text = 'Foglio illustrativo\nALFA 5 mg\n\nFoglio illustrativo\nALFA 10 mg';
+    const documents = [
+      { product: pack.aic, kind: 'leaflet' as const, date: null, source: null, text },
+    ];
+
+    await startApp(`/medicine/${pack.aic}/leaflet`, phoneWith([pack], { documents }));
+
+    expect(screen.getByText(/holds several leaflets/)).toBeVisible();
+  });
+
   test('a missing text offers the official PDF', async () => {
     const pack = aPack({ leafletUrl: 'https://regulator.example/leaflet.pdf' });
     const phone = phoneWith([pack]);

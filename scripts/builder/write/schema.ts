@@ -63,6 +63,7 @@ CREATE TABLE documents (
   id INTEGER PRIMARY KEY, kind TEXT NOT NULL, date TEXT, source TEXT,
   headings TEXT NOT NULL, body BLOB NOT NULL
 );
+CREATE TABLE passes (medicineId INTEGER PRIMARY KEY, body BLOB NOT NULL);
 CREATE TABLE dictionaries (kind TEXT PRIMARY KEY, bytes BLOB NOT NULL);
 
 CREATE TABLE notes (id INTEGER PRIMARY KEY, number TEXT NOT NULL, source TEXT, text TEXT NOT NULL);

@@ -1,12 +1,14 @@
 import type Sqlite from 'better-sqlite3';
 import { isParapharmacy } from '@/constants/vocabulary';
 import type { Dataset, Progress } from '@/scripts/builder/dataset';
+import type { PassSigner } from '@/scripts/builder/passSigner';
 import { SCHEMA_VERSION, type CatalogueSeal } from '@/services/catalogue/catalogue';
 import { writeAtcTree } from './atcTree';
 import { numberInDisplayOrder, type NumberedPack } from './displayOrder';
 import { writeInteractions } from './interactions';
 import { writeMedicines } from './medicines';
 import { writeNotes } from './notes';
+import { writePasses } from './passes';
 import { INDEXES, TABLES } from './schema';
 import { writeSearchIndex } from './searchIndex';
 
@@ -22,10 +24,15 @@ function writeSeal(sqlite: Sqlite.Database, { meta }: Dataset, packs: NumberedPa
   sqlite.prepare('INSERT INTO seal VALUES (?)').run(JSON.stringify(seal));
 }
 
+export interface WriteOptions {
+  progress?: Progress;
+  signPass?: PassSigner;
+}
+
 export function writeCatalogue(
   sqlite: Sqlite.Database,
   dataset: Dataset,
-  progress: Progress = () => {},
+  { progress = () => {}, signPass }: WriteOptions = {},
 ): void {
   const packs = numberInDisplayOrder(dataset.packs.values());
   sqlite.transaction(() => {
@@ -35,6 +42,7 @@ export function writeCatalogue(
     writeNotes(sqlite, dataset, packs);
     writeAtcTree(sqlite, dataset);
     writeInteractions(sqlite, dataset);
+    if (signPass) writePasses(sqlite, dataset, packs, signPass, progress);
     progress('Indexing');
     writeSearchIndex(sqlite, packs);
     sqlite.exec(INDEXES);

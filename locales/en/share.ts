@@ -1,0 +1,27 @@
+export const share = {
+  title: 'Print or share',
+  include: 'Include',
+  sheet: 'Sheet',
+  medicine: 'Medicine',
+  pack: 'Strength and pack',
+  stock: 'Stock',
+  warnings: 'Warnings',
+  listTitle: 'Medicine list: {{name}}',
+  inventoryTitle: 'Cabinet: {{name}}',
+  shortened: '[shortened]',
+  copied: 'Copied',
+  channel: {
+    print: 'Print',
+    pdf: 'Share as PDF',
+    copy: 'Copy the text',
+    email: 'E-mail',
+    sms: 'Text message',
+  },
+  failed: {
+    print: 'The print dialog could not be opened',
+    pdf: 'The PDF could not be made or shared',
+    copy: 'The text could not be copied. Leave the leaflet out, or share a PDF.',
+    email: 'No mail app is set up on this phone',
+    sms: 'This device cannot send text messages',
+  },
+};

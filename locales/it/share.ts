@@ -1,0 +1,27 @@
+export const share = {
+  title: 'Stampa o condividi',
+  include: 'Includi',
+  sheet: 'Scheda',
+  medicine: 'Farmaco',
+  pack: 'Dosaggio e confezione',
+  stock: 'Scorta',
+  warnings: 'Avvisi',
+  listTitle: 'Elenco dei farmaci: {{name}}',
+  inventoryTitle: 'Armadietto: {{name}}',
+  shortened: '[testo abbreviato]',
+  copied: 'Copiato',
+  channel: {
+    print: 'Stampa',
+    pdf: 'Condividi in PDF',
+    copy: 'Copia il testo',
+    email: 'E-mail',
+    sms: 'SMS',
+  },
+  failed: {
+    print: 'Impossibile aprire la finestra di stampa',
+    pdf: 'Impossibile creare o condividere il PDF',
+    copy: 'Impossibile copiare il testo. Escludi il foglietto o condividi un PDF.',
+    email: 'Su questo telefono non è configurata un’app di posta',
+    sms: 'Questo dispositivo non può inviare SMS',
+  },
+};
