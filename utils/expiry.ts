@@ -13,7 +13,7 @@ export function toDay(date: ConfigType): string {
   return dayjs(date).format(DAY_FORMAT);
 }
 
-export function isDay(text: string): boolean {
+function isDay(text: string): boolean {
   return /^\d{4}-\d\d-\d\d$/.test(text) && toDay(text) === text;
 }
 
@@ -26,7 +26,10 @@ export function namesDay(expiry: Expiry): boolean {
 }
 
 export function lastDayOf(expiry: Expiry): string {
-  return namesDay(expiry) ? expiry : `${expiry}-${dayjs(expiry).daysInMonth()}`;
+  if (namesDay(expiry)) return expiry;
+  // Day 0 is the last of the month before. dayjs is too slow to call for each of 5,000 items.
+  const [year, month] = expiry.split('-').map(Number);
+  return `${expiry}-${new Date(Date.UTC(year, month, 0)).getUTCDate()}`;
 }
 
 /** Returns the function that says how a last day stands today. A box is still good on its last day. */

@@ -56,8 +56,8 @@ export function finderOf(needle: string): (text: string) => Span[] {
 
 /** A leaflet matches when it has all the words anywhere: show the phrase, or else its longest word. */
 export function bestHit(text: string, query: string): Span | null {
-  const needles = [query, ...wordsOf(query).sort((a, b) => b.length - a.length)];
-  for (const pattern of needles.map(patternFor).filter(Boolean)) {
+  const [longestWord = ''] = wordsOf(query).sort((a, b) => b.length - a.length);
+  for (const pattern of [query, longestWord].map(patternFor).filter(Boolean)) {
     const hit = new RegExp(AT_WORD_START + pattern, 'i').exec(text);
     if (hit) return { start: hit.index, end: hit.index + hit[0].length };
   }

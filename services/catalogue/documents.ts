@@ -26,34 +26,39 @@ export interface Deflated {
   dictionary: Uint8Array;
 }
 
-interface DocumentRow extends Deflated {
-  id: number;
+interface DocumentRow {
   date: string | null;
   source: string | null;
   headings: string;
+  partCount: number;
 }
 
 export function inflate({ body, dictionary }: Deflated): Uint8Array {
   return inflateSync(body, { dictionary });
 }
 
-function readRows({ database }: Catalogue, ids: number[]): Promise<DocumentRow[]> {
-  const { sql, params } = isOneOf('id', ids);
-  return database.all<DocumentRow>(
-    `SELECT id, date, source, headings, body, bytes AS dictionary
-     FROM documents JOIN dictionaries USING (kind) WHERE ${sql}`,
-    params,
+/** A long text is stored in parts, so that no one step has to inflate all of it. */
+async function readParts({ database }: Catalogue, documentIds: number[], position: number) {
+  const { sql, params } = isOneOf('documentId', documentIds);
+  const rows = await database.all<Deflated & { documentId: number }>(
+    `SELECT documentId, body, bytes AS dictionary
+     FROM documentParts JOIN dictionaries USING (kind) WHERE ${sql} AND position = ?`,
+    [...params, position],
   );
+  return rows.map((row) => ({ id: row.documentId, text: strFromU8(inflate(row)) }));
 }
 
 export async function readDocument(catalogue: Catalogue, id: number): Promise<MedicineDocument> {
-  const [row] = await readRows(catalogue, [id]);
-  return {
-    date: row.date,
-    source: row.source,
-    paragraphs: strFromU8(inflate(row)).split('\n'),
-    headings: JSON.parse(row.headings) as number[],
-  };
+  const [{ date, source, headings, partCount }] = await catalogue.database.all<DocumentRow>(
+    'SELECT * FROM documents WHERE id = ?',
+    [id],
+  );
+  const paragraphs: string[] = [];
+  for (let position = 0; position < partCount; position += 1) {
+    const [{ text }] = await readParts(catalogue, [id], position);
+    paragraphs.push(...text.split('\n'));
+  }
+  return { date, source, paragraphs, headings: JSON.parse(headings) as number[] };
 }
 
 /** By leaflet id. Null where the text spells the query's words another way. */
@@ -64,6 +69,11 @@ export async function readSnippets(
   ids: number[],
   query: string,
 ): Promise<Snippets> {
-  const rows = await readRows(catalogue, ids);
-  return new Map(rows.map((row) => [row.id, snippetOf(strFromU8(inflate(row)), query)]));
+  const snippets = new Map<number, Snippet | null>(ids.map((id) => [id, null]));
+  for (let position = 0, lacking = ids; lacking.length > 0; position += 1) {
+    const parts = await readParts(catalogue, lacking, position);
+    for (const { id, text } of parts) snippets.set(id, snippetOf(text, query));
+    lacking = parts.map(({ id }) => id).filter((id) => !snippets.get(id));
+  }
+  return snippets;
 }

@@ -35,7 +35,7 @@ export function namesOf(substances: Substance[]): string[] {
   return unique(substances.flatMap(({ name, listedAs }) => [name, listedAs]));
 }
 
-export function worstFirst(a: { severity: Severity }, b: { severity: Severity }): number {
+function worstFirst(a: { severity: Severity }, b: { severity: Severity }): number {
   return SEVERITIES.indexOf(a.severity) - SEVERITIES.indexOf(b.severity);
 }
 

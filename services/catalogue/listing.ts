@@ -4,15 +4,35 @@ import { allOf, where, type Condition } from './database';
 import type { MedicineSummary } from './medicine';
 import { SUMMARY_COLUMNS, toSummary, type SummaryRow } from './medicineRows';
 
+// Both full-text indexes are in display order, so a page reads only as far as its last row.
+const INDEXES = {
+  medicineWords: {
+    withPacks: 'medicineWords CROSS JOIN medicines m ON m.id = medicineWords.rowid',
+    unfilteredTotal: 'SELECT count(*) FROM medicineWords',
+  },
+  leafletWords: {
+    withPacks: 'leafletWords CROSS JOIN medicines m ON m.leafletRun = leafletWords.rowid',
+    unfilteredTotal:
+      'SELECT total(packCount) FROM leafletWords CROSS JOIN leafletRuns ON id = leafletWords.rowid',
+  },
+};
+
+export interface WordSearch {
+  index: keyof typeof INDEXES;
+  /** Matches every pack of the list. */
+  all: Condition;
+  /** Split `all`, best matches first. */
+  tiers: Condition[];
+}
+
 /** Which packs a list holds. Row ids are in display order, so no list is ever sorted. */
 export interface Listing {
   /** Conditions on `medicines m`. */
   conditions: Condition[];
-  /** Full-text expressions: `all` matches every pack, and `tiers` splits it, best matches first. */
-  words?: { all: string; tiers: string[] };
+  words?: WordSearch;
 }
 
-export interface Cursor {
+interface Cursor {
   tier: number;
   afterId: number;
 }
@@ -23,17 +43,11 @@ export interface Page {
 }
 
 const START: Cursor = { tier: 0, afterId: 0 };
-const WORDS = 'medicineWords';
-const WORDS_WITH_PACKS = 'medicineWords CROSS JOIN medicines m ON m.id = medicineWords.rowid';
 
-function selectionOf(catalogue: Catalogue, conditions: Condition[], match: string | undefined) {
-  const id = match ? 'medicineWords.rowid' : 'm.id';
-  const matching = match ? [where('medicineWords MATCH ?', match)] : [];
-  return {
-    id,
-    tables: match ? WORDS_WITH_PACKS : 'medicines m',
-    ...allOf([...matching, isVisible(catalogue, id), ...conditions]),
-  };
+function sourceOf(words: WordSearch | undefined, matches: Condition | undefined) {
+  if (!words || !matches) return { id: 'm.id', tables: 'medicines m', matches: where('TRUE') };
+  const { index } = words;
+  return { id: `${index}.rowid`, tables: INDEXES[index].withPacks, matches };
 }
 
 export async function readPage(
@@ -41,16 +55,22 @@ export async function readPage(
   { conditions, words }: Listing,
   cursor = START,
 ): Promise<Page> {
-  const tiers = words?.tiers ?? [undefined];
   const medicines: MedicineSummary[] = [];
 
-  for (let tier = cursor.tier; tier < tiers.length; tier += 1) {
-    const { id, tables, sql, params } = selectionOf(catalogue, conditions, tiers[tier]);
+  for (let tier = cursor.tier; tier < (words?.tiers.length ?? 1); tier += 1) {
+    const { id, tables, matches } = sourceOf(words, words?.tiers[tier]);
+    const afterId = tier === cursor.tier ? cursor.afterId : 0;
     // Drivers bind numbers as REAL, and FTS5 seeks only to an INTEGER.
+    const isAfterCursor = where(`${id} > CAST(? AS INTEGER) AND m.id > ?`, afterId, afterId);
+    const { sql, params } = allOf([
+      matches,
+      isAfterCursor,
+      isVisible(catalogue, id),
+      ...conditions,
+    ]);
     const rows = await catalogue.database.all<SummaryRow>(
-      `SELECT ${SUMMARY_COLUMNS} FROM ${tables}
-       WHERE ${sql} AND ${id} > CAST(? AS INTEGER) ORDER BY ${id} LIMIT ?`,
-      [...params, tier === cursor.tier ? cursor.afterId : 0, PAGE_SIZE - medicines.length],
+      `SELECT ${SUMMARY_COLUMNS} FROM ${tables} WHERE ${sql} ORDER BY ${id} LIMIT ${PAGE_SIZE - medicines.length}`,
+      params,
     );
     medicines.push(...rows.map(toSummary));
     if (medicines.length === PAGE_SIZE) {
@@ -61,9 +81,13 @@ export async function readPage(
 }
 
 function countQuery(catalogue: Catalogue, { conditions, words }: Listing): Condition {
-  const { tables, sql, params } = selectionOf(catalogue, conditions, words?.all);
-  const indexIsEnough = words !== undefined && conditions.length === 0;
-  return { sql: `SELECT count(*) FROM ${indexIsEnough ? WORDS : tables} WHERE ${sql}`, params };
+  const { id, tables, matches } = sourceOf(words, words?.all);
+  const { sql, params } = allOf([matches, isVisible(catalogue, id), ...conditions]);
+  const total =
+    words && conditions.length === 0
+      ? INDEXES[words.index].unfilteredTotal
+      : `SELECT count(*) FROM ${tables}`;
+  return { sql: `${total} WHERE ${sql}`, params };
 }
 
 /** All the totals from one query. */

@@ -1,19 +1,25 @@
 import { unique } from '@/utils/collections';
 import { isNumber, queryTerms, wordsOf, type Term } from '@/utils/searchTokens';
-import type { Listing } from './listing';
+import { allOf, where, type Condition } from './database';
+import type { WordSearch } from './listing';
+
+/** A letter before each token says where it stood. FTS5's own columns double the index and are slower. */
+export const TAGS = { lead: 'l', name: 'n', pack: 'p', ingredients: 'i' };
+
+/** `leafletWords` has a ready list for each prefix of this length. */
+const LEAFLET_PREFIX_LENGTH = 3;
 
 // Tokens hold only letters, digits and dots, so quoting them leaves no FTS5 syntax to misread.
-function termExpression({ spellings, isPrefix }: Term): string {
-  return `(${spellings.map((spelling) => `"${spelling}"${isPrefix ? '*' : ''}`).join(' OR ')})`;
-}
-
-export function everyTerm(terms: Term[]): string {
-  return terms.map(termExpression).join(' AND ');
+function termExpression({ spellings, isPrefix }: Term, tags = ['']): string {
+  const tokens = tags.flatMap((tag) =>
+    spellings.map((spelling) => `"${tag}${spelling}"${isPrefix ? '*' : ''}`),
+  );
+  return `(${tokens.join(' OR ')})`;
 }
 
 /** A name run together into one token, so that "starts with" is a prefix query. */
 export function leadToken(name: string): string {
-  return wordsOf(name).join('').replaceAll(',', '.');
+  return TAGS.lead + wordsOf(name).join('').replaceAll(',', '.');
 }
 
 /** For "tachipirina oro 500": names starting "tachipirina oro", then "tachipirina". */
@@ -21,19 +27,52 @@ function leadExpressions(text: string): string[] {
   const words = wordsOf(text);
   const doseStart = words.findIndex((word, position) => position > 0 && isNumber(word));
   const beforeDose = doseStart === -1 ? words : words.slice(0, doseStart);
-  return unique([beforeDose.join(' '), words[0]]).map((start) => `lead: "${leadToken(start)}"*`);
+  return unique([beforeDose.join(' '), words[0]]).map((start) => `"${leadToken(start)}"*`);
 }
 
-/** Every word is in `column` or in the pack's text, and at least one is in `column`. */
-export function wordsIn(column: 'name' | 'ingredients', text: string): Listing['words'] {
+/** Every word is in `field` or in the pack's text, and at least one is in `field`. */
+export function wordsIn(field: 'name' | 'ingredients', text: string): WordSearch {
   const terms = queryTerms(text);
-  const inColumn = `${column}: (${terms.map(termExpression).join(' OR ')})`;
-  const all =
-    terms.length === 1 ? inColumn : `${inColumn} AND {${column} pack}: (${everyTerm(terms)})`;
+  const oneInField = terms.map((term) => termExpression(term, [TAGS[field]])).join(' OR ');
+  const eachSomewhere = terms
+    .map((term) => termExpression(term, [TAGS[field], TAGS.pack]))
+    .join(' AND ');
+  const all = terms.length === 1 ? oneInField : `(${oneInField}) AND ${eachSomewhere}`;
 
   const leads = leadExpressions(text);
-  const leadTiers = leads.map((lead, position) =>
-    position === 0 ? `${lead} AND ${all}` : `(${lead} AND ${all}) NOT ${leads[position - 1]}`,
+  const tiers = [...leads.map((lead) => `${lead} AND ${all}`), all].map((tier, position) =>
+    position === 0 ? tier : `(${tier}) NOT ${leads[position - 1]}`,
   );
-  return { all, tiers: [...leadTiers, `(${all}) NOT ${leads[leads.length - 1]}`] };
+  const matching = (expression: string) => where('medicineWords MATCH ?', expression);
+  return { index: 'medicineWords', all: matching(all), tiers: tiers.map(matching) };
+}
+
+function leafletHas(term: Term): Condition {
+  return where('leafletWords MATCH ?', termExpression(term));
+}
+
+/**
+ * FTS5 merges all of a prefix's matches before it returns the first. Spelling the prefix out as
+ * the whole words that start with it lets a page stop at its last row.
+ */
+function leafletHasSpelledOut(term: Term): Condition {
+  const [prefix] = term.spellings;
+  if (!term.isPrefix || prefix.length <= LEAFLET_PREFIX_LENGTH) return leafletHas(term);
+  return where(
+    `leafletWords MATCH (
+       SELECT coalesce(group_concat('"' || word || '"', ' OR '), '""')
+       FROM leafletVocabulary WHERE word BETWEEN ? AND ?)`,
+    prefix,
+    `${prefix}~`,
+  );
+}
+
+/** All the words, anywhere in the leaflet. */
+export function wordsInLeaflet(text: string): WordSearch {
+  const terms = queryTerms(text);
+  return {
+    index: 'leafletWords',
+    all: allOf(terms.map(leafletHas)),
+    tiers: [allOf(terms.map(leafletHasSpelledOut))],
+  };
 }

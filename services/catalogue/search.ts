@@ -1,12 +1,12 @@
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/constants/limits';
 import { CODE_LENGTH, printedDigits } from '@/utils/authorisationCode';
 import { readPackCode } from '@/utils/packCode';
-import { queryTerms, wordsOf } from '@/utils/searchTokens';
+import { wordsOf } from '@/utils/searchTokens';
 import type { Catalogue } from './catalogue';
 import { allOf, anyOf, where, type Condition } from './database';
 import { countFilters, filterConditions, type Filters } from './filters';
 import { countListing, type Listing } from './listing';
-import { everyTerm, wordsIn } from './matchExpressions';
+import { wordsIn, wordsInLeaflet } from './matchExpressions';
 import { packCodeConditions } from './scan';
 
 export const SEARCH_MODES = ['name', 'ingredient', 'code', 'leaflet'] as const;
@@ -38,13 +38,6 @@ function hasCode(text: string): Condition {
   return anyOf([...packCodeConditions(readPackCode(text)), startsWithDigits]);
 }
 
-function hasLeafletWith(text: string): Condition {
-  return where(
-    'm.leafletId IN (SELECT rowid FROM leafletWords WHERE leafletWords MATCH ?)',
-    everyTerm(queryTerms(text)),
-  );
-}
-
 function unfilteredListing(query: Query): Listing {
   const { mode, text } = query;
   if (text.length > MAX_QUERY_LENGTH || wordsOf(text).length === 0 || isTooShort(query)) {
@@ -58,7 +51,7 @@ function unfilteredListing(query: Query): Listing {
     case 'code':
       return { conditions: [hasCode(text)] };
     case 'leaflet':
-      return { conditions: [hasLeafletWith(text)] };
+      return { conditions: [], words: wordsInLeaflet(text) };
   }
 }
 

@@ -25,7 +25,8 @@ export class SyncCycle {
   }
 
   async run(): Promise<SkipReason[]> {
-    const { records, cursor, isEverything, skipped } = await this.cloud.pull(this.cursor);
+    const { cursor, isEverything, skipped, ...pulled } = await this.cloud.pull(this.cursor);
+    const records = pulled.records.map((remote) => this.localTwinOf(remote) ?? remote);
     await mergeInto(this.store, records);
     this.cursor = cursor;
 
@@ -41,5 +42,13 @@ export class SyncCycle {
       for (const record of everything) this.inCloud.add(record);
     }
     return skipped;
+  }
+
+  /** Most of what is pulled is already here. Using the local object makes later comparisons free. */
+  private localTwinOf(remote: AnyRecord): AnyRecord | undefined {
+    const local = this.store.entry(remote.id)?.record;
+    const isTwin =
+      local?.updatedAt === remote.updatedAt && JSON.stringify(local) === JSON.stringify(remote);
+    return isTwin ? local : undefined;
   }
 }

@@ -1,6 +1,7 @@
 import { CATEGORIES } from '@/constants/vocabulary';
 import type { Pack } from '@/scripts/builder/dataset';
-import { alphabetically } from '@/utils/collections';
+import { productCodeOf } from '@/utils/authorisationCode';
+import { alphabetically, compareText } from '@/utils/collections';
 
 export interface NumberedPack extends Pack {
   id: number;
@@ -12,8 +13,9 @@ function byDisplayOrder(a: Pack, b: Pack): number {
     Number(b.marketed) - Number(a.marketed) ||
     alphabetically(a.name, b.name) ||
     Number(a.priceCents === null) - Number(b.priceCents === null) ||
+    compareText(productCodeOf(a.aic), productCodeOf(b.aic)) ||
     alphabetically(a.pack, b.pack) ||
-    alphabetically(a.aic, b.aic)
+    compareText(a.aic, b.aic)
   );
 }
 

@@ -3,16 +3,26 @@ import type { DocumentKind } from '@/constants/vocabulary';
 import type { Dataset, DocumentSource, Pack } from '@/scripts/builder/dataset';
 import { reflow } from '@/scripts/builder/reflow';
 import { productCodeOf } from '@/utils/authorisationCode';
-import { indexTokens } from '@/utils/searchTokens';
 import { deflater, dictionaryFor } from './compression';
 import { inserter, onceEach } from './inserter';
 
 const DICTIONARY_SAMPLE = 1000;
+const PART_LENGTH = 30_000;
+
+function partsOf(paragraphs: string[]): string[] {
+  const parts: string[] = [];
+  for (const paragraph of paragraphs) {
+    const last = parts.length - 1;
+    if (last >= 0 && parts[last].length < PART_LENGTH) parts[last] += `\n${paragraph}`;
+    else parts.push(paragraph);
+  }
+  return parts;
+}
 
 /** Returns the function that gives a pack's document id, storing each distinct text once. */
 export function documentWriter(sqlite: Sqlite.Database, dataset: Dataset, kind: DocumentKind) {
   const insertDocument = inserter(sqlite, 'documents');
-  const insertWords = inserter(sqlite, 'leafletWords', ['rowid']);
+  const insertPart = inserter(sqlite, 'documentParts');
   const documents = dataset.documents.filter((document) => document.kind === kind);
 
   const stride = Math.ceil(documents.length / DICTIONARY_SAMPLE);
@@ -22,15 +32,12 @@ export function documentWriter(sqlite: Sqlite.Database, dataset: Dataset, kind: 
 
   const store = onceEach(({ text, date, source }: Omit<DocumentSource, 'product'>) => {
     const { paragraphs, headings } = reflow(text);
-    const id = insertDocument({
-      kind,
-      date,
-      source,
-      headings,
-      body: deflate(paragraphs.join('\n')),
-    });
-    if (kind === 'leaflet') insertWords({ rowid: BigInt(id), text: indexTokens(text).join(' ') });
-    return id;
+    const parts = partsOf(paragraphs);
+    const documentId = insertDocument({ date, source, headings, partCount: parts.length });
+    parts.forEach((part, position) =>
+      insertPart({ documentId, position, kind, body: deflate(part) }),
+    );
+    return documentId;
   });
 
   const byProduct = new Map(documents.map(({ product, ...content }) => [product, content]));

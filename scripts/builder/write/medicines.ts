@@ -7,6 +7,7 @@ import { unique } from '@/utils/collections';
 import type { NumberedPack } from './displayOrder';
 import { documentWriter } from './documents';
 import { inserter, onceEach } from './inserter';
+import { leafletRunsOf } from './leafletIndex';
 import { writeManufacturers } from './manufacturers';
 
 function compositionWriter(sqlite: Sqlite.Database) {
@@ -27,19 +28,21 @@ export function writeMedicines(sqlite: Sqlite.Database, dataset: Dataset, packs:
   const insertGroup = inserter(sqlite, 'equivalenceGroups');
   const linkId = onceEach(inserter(sqlite, 'links'));
   const compositionId = compositionWriter(sqlite);
-  const leafletId = documentWriter(sqlite, dataset, 'leaflet');
+  const leafletIds = packs.map(documentWriter(sqlite, dataset, 'leaflet'));
+  const leafletRuns = leafletRunsOf(leafletIds);
   const pharmacologyId = documentWriter(sqlite, dataset, 'pharmacology');
   const manufacturerIds = writeManufacturers(sqlite, dataset);
 
   for (const [id, label] of dataset.groupLabels) insertGroup({ id, label });
-  for (const pack of packs) {
+  for (const [index, pack] of packs.entries()) {
     insertMedicine({
       ...pack,
       formFamily: formFamilyOf(pack.form),
       shortage: pack.marketed ? pack.shortage : null,
       manufacturerId: pack.manufacturer && manufacturerIds.get(pack.manufacturer),
       compositionId: compositionId(pack.ingredients),
-      leafletId: leafletId(pack),
+      leafletId: leafletIds[index],
+      leafletRun: leafletRuns[index],
       pharmacologyId: pharmacologyId(pack),
       leafletLinkId: pack.leafletUrl && linkId({ url: pack.leafletUrl }),
       pharmacologyLinkId: pack.pharmacologyUrl && linkId({ url: pack.pharmacologyUrl }),

@@ -33,6 +33,7 @@ CREATE TABLE medicines (
   storage TEXT,
   shelfLife TEXT,
   leafletId INTEGER,
+  leafletRun INTEGER,
   pharmacologyId INTEGER,
   leafletLinkId INTEGER,
   pharmacologyLinkId INTEGER
@@ -58,10 +59,13 @@ CREATE TABLE interactionRules (
   language TEXT NOT NULL, source TEXT, text TEXT NOT NULL
 );
 
--- A body is one paragraph a line, deflated against the dictionary of its kind.
 CREATE TABLE documents (
-  id INTEGER PRIMARY KEY, kind TEXT NOT NULL, date TEXT, source TEXT,
-  headings TEXT NOT NULL, body BLOB NOT NULL
+  id INTEGER PRIMARY KEY, date TEXT, source TEXT, headings TEXT NOT NULL, partCount INTEGER NOT NULL
+);
+-- A body is one paragraph a line, deflated against the dictionary of its kind.
+CREATE TABLE documentParts (
+  documentId INTEGER NOT NULL, position INTEGER NOT NULL, kind TEXT NOT NULL, body BLOB NOT NULL,
+  UNIQUE (documentId, position)
 );
 CREATE TABLE passes (medicineId INTEGER PRIMARY KEY, body BLOB NOT NULL);
 CREATE TABLE dictionaries (kind TEXT PRIMARY KEY, bytes BLOB NOT NULL);
@@ -73,12 +77,13 @@ CREATE TABLE medicineNotes (
 
 -- The text of these two is already tokenized, by utils/searchTokens.
 CREATE VIRTUAL TABLE medicineWords USING fts5(
-  lead, name, pack, ingredients,
-  content='', columnsize=0, detail=column, prefix='1 2 3', tokenize="ascii tokenchars '.'"
+  text, content='', columnsize=0, detail=none, prefix='2 3 4', tokenize="ascii tokenchars '.'"
 );
 CREATE VIRTUAL TABLE leafletWords USING fts5(
   text, content='', columnsize=0, detail=none, prefix='3', tokenize="ascii tokenchars '.'"
 );
+CREATE TABLE leafletRuns (id INTEGER PRIMARY KEY, packCount INTEGER NOT NULL);
+CREATE TABLE leafletVocabulary (word TEXT PRIMARY KEY) WITHOUT ROWID;
 
 CREATE VIRTUAL TABLE spellings USING fts5(word, tokenize='trigram');
 `;
@@ -89,7 +94,9 @@ CREATE INDEX medicinesByManufacturer ON medicines (manufacturerId);
 CREATE INDEX medicinesByComposition ON medicines (compositionId);
 CREATE INDEX medicinesByAtc ON medicines (atcCode);
 CREATE INDEX medicinesByGroup ON medicines (groupId) WHERE groupId IS NOT NULL;
-CREATE INDEX medicinesByLeaflet ON medicines (leafletId) WHERE leafletId IS NOT NULL;
+-- The id keeps a run in order, and the flags let a filter reject a pack without reading its row.
+CREATE INDEX medicinesByLeafletRun ON medicines (leafletRun, id, glutenFree, lactoseFree, narcotic, doping)
+  WHERE leafletRun IS NOT NULL;
 CREATE INDEX parapharmacyByCategory ON medicines (category) WHERE category IN ('supplement', 'device');
 CREATE INDEX medicinesByNote ON medicineNotes (noteId);
 CREATE INDEX medicinesByBarcode ON barcodes (gtin);

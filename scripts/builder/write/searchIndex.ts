@@ -1,6 +1,6 @@
 import type Sqlite from 'better-sqlite3';
 import { substancesOf } from '@/scripts/builder/substances/resolveSubstance';
-import { leadToken } from '@/services/catalogue/matchExpressions';
+import { leadToken, TAGS } from '@/services/catalogue/matchExpressions';
 import { MIN_SPELLED_LENGTH, padForTrigrams } from '@/services/catalogue/suggestions';
 import { indexTokens, isNumber } from '@/utils/searchTokens';
 import type { NumberedPack } from './displayOrder';
@@ -15,13 +15,13 @@ export function writeSearchIndex(sqlite: Sqlite.Database, packs: NumberedPack[])
     const name = indexTokens(pack.name);
     const substances = substancesOf(pack.ingredients).map((substance) => substance.name);
     const ingredients = indexTokens([...pack.ingredients, ...substances].join(' '));
-    insertWords({
-      rowid: BigInt(pack.id),
-      lead: leadToken(pack.name),
-      name: name.join(' '),
-      pack: indexTokens(pack.pack).join(' '),
-      ingredients: ingredients.join(' '),
-    });
+    const tokens = [
+      leadToken(pack.name),
+      ...name.map((token) => TAGS.name + token),
+      ...indexTokens(pack.pack).map((token) => TAGS.pack + token),
+      ...ingredients.map((token) => TAGS.ingredients + token),
+    ];
+    insertWords({ rowid: BigInt(pack.id), text: tokens.join(' ') });
     for (const word of [...name, ...ingredients]) vocabulary.add(word);
   }
 

@@ -6,6 +6,7 @@ import { SCHEMA_VERSION, type CatalogueSeal } from '@/services/catalogue/catalog
 import { writeAtcTree } from './atcTree';
 import { numberInDisplayOrder, type NumberedPack } from './displayOrder';
 import { writeInteractions } from './interactions';
+import { writeLeafletIndex } from './leafletIndex';
 import { writeMedicines } from './medicines';
 import { writeNotes } from './notes';
 import { writePasses } from './passes';
@@ -35,6 +36,8 @@ export function writeCatalogue(
   { progress = () => {}, signPass }: WriteOptions = {},
 ): void {
   const packs = numberInDisplayOrder(dataset.packs.values());
+  // Deflated texts leave less of a small page empty.
+  sqlite.pragma('page_size = 2048');
   sqlite.transaction(() => {
     sqlite.exec(TABLES);
     progress('Writing packs and their texts');
@@ -45,6 +48,7 @@ export function writeCatalogue(
     if (signPass) writePasses(sqlite, dataset, packs, signPass, progress);
     progress('Indexing');
     writeSearchIndex(sqlite, packs);
+    writeLeafletIndex(sqlite);
     sqlite.exec(INDEXES);
   })();
   sqlite.exec('VACUUM');
