@@ -7,10 +7,8 @@ import { iCloudFolder } from './iCloudFolder';
 import { readInstallId } from './installId';
 
 function loadGoogleAccount(): GoogleAccount {
-  const library: {
-    GoogleSignin: GoogleAccount;
-  } = require('@react-native-google-signin/google-signin');
-  return library.GoogleSignin;
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- Not linked on iOS, where importing it throws.
+  return require('@react-native-google-signin/google-signin').GoogleSignin as GoogleAccount;
 }
 
 export function platformSyncStore(): SyncStore {

@@ -1,3 +1,4 @@
+import { MemoryStorage } from '@/dev/standIns/memoryStorage';
 import { substancesOf } from '@/scripts/builder/substances/resolveSubstance';
 import { openCatalogue } from '@/services/catalogue/catalogue';
 import { RecordStore, type StoreEnvironment } from '@/services/records/recordStore';
@@ -6,7 +7,6 @@ import { attachLabel, createLabel } from '@/services/userData/labels';
 import { readNote, saveNote } from '@/services/userData/notes';
 import type { KnownMedicine } from '@/services/userData/savedMedicines';
 import { aPack, sampleDatabase, sheetOf } from './catalogues';
-import { MemoryStorage } from './memoryStorage';
 
 let installations = 0;
 

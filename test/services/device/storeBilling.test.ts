@@ -1,7 +1,7 @@
+import { MemoryStorage } from '@/dev/standIns/memoryStorage';
 import { StoreBilling } from '@/services/device/storeBilling';
 import { Entitlements } from '@/services/entitlements';
 import { appStore, finishTransaction, refundEverything } from '@/test/support/doubles/expoIap';
-import { MemoryStorage } from '@/test/support/memoryStorage';
 
 jest.mock('expo-iap', () => jest.requireActual('@/test/support/doubles/expoIap'));
 jest.mock('expo-network', () => ({
