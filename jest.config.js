@@ -17,6 +17,7 @@ function phoneProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
     testMatch: [PHONE_TESTS],
     moduleNameMapper: {
+      '\\.db$': '<rootDir>/test/support/doubles/catalogueAsset.js',
       ...shared.moduleNameMapper,
       // Metro takes these from source too. Their CommonJS builds do not compile into sound worklets.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',

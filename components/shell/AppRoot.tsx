@@ -1,7 +1,6 @@
 import { ExpoRoot } from 'expo-router';
 import { ServicesProvider, type Services } from '@/context/ServicesContext';
-
-const routes = require.context('../../app', true, /\.tsx$/);
+import { routes } from './routes';
 
 interface AppRootProps {
   services: Services;

@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { runCommand } from '@/scripts/support/command';
+import { personalTour } from './personalTour';
+import { referenceTour } from './referenceTour';
 import { startPreview } from './startPreview';
+import { Visitor } from './visitor';
 
 runCommand(async () => {
   const preview = await startPreview();
@@ -9,13 +12,11 @@ runCommand(async () => {
     const errors: Error[] = [];
     page.on('pageerror', (error) => errors.push(error));
 
-    await page.goto('/');
-    await page.getByRole('radio', { name: 'Ingredient' }).click();
-    await page.getByRole('searchbox').fill('warfarin');
-    await page.getByRole('button', { name: /FLUVARINA/ }).click();
-    await page.getByLabel('Active ingredient: Warfarin sodico').waitFor();
-
-    assert.deepEqual(errors, []);
+    const visitor = new Visitor(page, 'en-GB', async (screen) =>
+      assert.deepEqual({ screen, errors }, { screen, errors: [] }),
+    );
+    await referenceTour(visitor);
+    await personalTour(visitor);
     console.log('The walk through the preview passed.');
   } finally {
     await preview.close();

@@ -14,7 +14,7 @@ import { anEnvironment } from './stores';
 const FRAME_MS = 20;
 const SLIDE_MS = 1000;
 
-export const TODAY = '2027-01-07T10:00:00';
+const TODAY = '2027-01-07T10:00:00';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(TODAY) });
@@ -63,7 +63,7 @@ function layOutSheetContainer(): void {
 
 export async function startApp(initialUrl = '/', phone: Services = aPhone()) {
   const app = renderRouter('./app', {
-    initialUrl,
+    linking: { getInitialURL: () => initialUrl },
     wrapper: ({ children }) => <ServicesProvider value={phone}>{children}</ServicesProvider>,
   });
   await wait();

@@ -1,0 +1,80 @@
+import { act, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, BackHandler, StyleSheet } from 'react-native';
+import { aCabinet } from '@/test/support/cabinets';
+import { aPhone, press, search, startApp, wait } from '@/test/support/phone';
+import { SAMPLE } from '@/test/support/sample';
+import { labelSamples } from '@/test/support/stores';
+
+test.each([
+  '/',
+  '/browse',
+  '/favourites',
+  '/cabinets',
+  '/more',
+  '/store',
+  '/scanner',
+  '/labels',
+  '/item/new',
+  `/medicine/${SAMPLE.warfarin}`,
+])('every control on %s is fit for a screen reader or a thumb', async (url) => {
+  const phone = aPhone();
+  phone.billing.setOwned('cabinets', true);
+  await labelSamples(phone, 'Home', [SAMPLE.warfarin]);
+  await aCabinet([{}], phone);
+  await startApp(url, phone);
+
+  const controls = screen.root.findAll(
+    (node) => typeof node.type === 'string' && node.props.onClick,
+  );
+
+  expect(controls).not.toHaveLength(0);
+  for (const control of controls) {
+    const { minWidth, minHeight } = StyleSheet.flatten(control.props.style);
+    expect(control).toHaveProp('role');
+    expect(control).toHaveAccessibleName(/\w/);
+    expect(Math.min(minWidth, minHeight)).toBeGreaterThanOrEqual(44);
+  }
+});
+
+test('the number of results is announced', async () => {
+  await startApp();
+
+  await search('digoriva');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('3 results');
+});
+
+test("Android's back button closes a sheet before it leaves the screen", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await startApp(`/medicine/${SAMPLE.warfarin}`);
+  await press('Print or share');
+
+  const wasHandled = await act(async () => listen.mock.lastCall?.[1]());
+  await wait(1000);
+
+  expect(wasHandled).toBe(true);
+  expect(screen.queryByText('Share as PDF')).toBeNull();
+});
+
+test.each([
+  [`albarello://medicine/${SAMPLE.warfarin}`, 'FLUVARINA'],
+  ["albarello://medicine/'%20OR%201", 'There is nothing at this address'],
+  ['albarello://atc/Z99', 'There is nothing at this address'],
+  ['albarello://cabinet/gone', 'There is nothing at this address'],
+])('the link %s shows "%s"', async (link, heading) => {
+  await startApp(link);
+
+  expect(screen.getByRole('heading', { name: heading })).toBeVisible();
+});
+
+test('a screen that crashes offers to try again', async () => {
+  jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  function CameraView(): never {
+    throw new Error('Broken');
+  }
+  await startApp('/', { ...aPhone(), CameraView });
+
+  await press('Scan a pack');
+
+  expect(screen.getByText('Something went wrong')).toBeVisible();
+});
