@@ -62,7 +62,11 @@ test.each([
   ['albarello://atc/Z99', 'There is nothing at this address'],
   ['albarello://cabinet/gone', 'There is nothing at this address'],
 ])('the link %s shows "%s"', async (link, heading) => {
-  await startApp(link);
+  const listen = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
+  await startApp();
+
+  await act(async () => listen.mock.lastCall?.[1]({ url: link }));
+  await wait();
 
   expect(screen.getByRole('heading', { name: heading })).toBeVisible();
 });

@@ -63,7 +63,7 @@ function layOutSheetContainer(): void {
 
 export async function startApp(initialUrl = '/', phone: Services = aPhone()) {
   const app = renderRouter('./app', {
-    linking: { getInitialURL: () => initialUrl },
+    initialUrl,
     wrapper: ({ children }) => <ServicesProvider value={phone}>{children}</ServicesProvider>,
   });
   await wait();
