@@ -3,6 +3,7 @@ import { compareText, groupBy, unique } from '@/utils/collections';
 import type { Catalogue } from './catalogue/catalogue';
 import { allOf, isOneOf } from './catalogue/database';
 import {
+  lacksIngredients,
   mostSeriousFirst,
   namesOf,
   readCovered,
@@ -28,7 +29,7 @@ export interface Duplicate {
 
 export interface Unchecked {
   medicine: KnownMedicine;
-  /** Those that the source does not cover. Empty when the ingredients are not known. */
+  /** Those that the source does not cover. Empty when only unknown ingredients are at fault. */
   substances: string[];
 }
 
@@ -118,7 +119,8 @@ export async function checkInteractions(
     unchecked: medicines
       .map((medicine) => ({ medicine, substances: uncoveredOf(medicine.substances, covered) }))
       .filter(
-        ({ medicine, substances }) => substances.length > 0 || medicine.substances.length === 0,
+        ({ medicine, substances }) =>
+          substances.length > 0 || medicine.substances.length === 0 || lacksIngredients(medicine),
       ),
   };
 }

@@ -1,6 +1,6 @@
 import type { i18n as I18n, TFunction } from 'i18next';
 import { capitalise } from '@/utils/text';
-import type { InteractionRule } from './catalogue/interactions';
+import { lacksIngredients, type InteractionRule } from './catalogue/interactions';
 import {
   isAppliedLocally,
   type Duplicate,
@@ -41,8 +41,11 @@ export function describeDuplicate({ substance, medicines }: Duplicate): string {
 }
 
 export function describeUnchecked(unchecked: Unchecked[], t: TFunction): string {
-  const names = unchecked.map(({ medicine, substances }) =>
-    substances.length > 0 ? `${medicine.name} (${substances.join(', ')})` : medicine.name,
-  );
+  const names = unchecked.map(({ medicine, substances }) => {
+    const parts = lacksIngredients(medicine)
+      ? [...substances, t('sheet.otherIngredients')]
+      : substances;
+    return parts.length > 0 ? `${medicine.name} (${parts.join(', ')})` : medicine.name;
+  });
   return t('check.unchecked', { names: names.join('; ') });
 }

@@ -3,6 +3,7 @@ import { isParapharmacy } from '@/constants/vocabulary';
 import { toCode32 } from '@/utils/code32';
 import { formatDate, formatPrice } from '@/utils/format';
 import { surchargeCents } from './catalogue/equivalents';
+import { lacksIngredients } from './catalogue/interactions';
 import type { Medicine, Shortage } from './catalogue/medicine';
 import type { KnownMedicine } from './userData/savedMedicines';
 
@@ -58,10 +59,17 @@ function describeShortage({ since, expectedEnd, reason }: Shortage, t: TFunction
   return joinKnown([start, end, reason], '. ');
 }
 
+export function describeIngredients(medicine: KnownMedicine, t: TFunction): string | null {
+  return joinKnown(
+    [...medicine.ingredients, lacksIngredients(medicine) ? t('sheet.otherIngredients') : null],
+    ' + ',
+  );
+}
+
 function productValues(medicine: Medicine, t: TFunction): Values {
   const printedBarcodes = medicine.barcodes.map((gtin) => gtin.replace(/^0/, ''));
   return {
-    ingredient: joinKnown(medicine.ingredients, ' + '),
+    ingredient: describeIngredients(medicine, t),
     manufacturer: medicine.manufacturer,
     form: medicine.form,
     category: t(`vocabulary.category.${medicine.category}`),
@@ -138,10 +146,11 @@ export function sheetSections(medicine: Medicine, t: TFunction): SheetSection[] 
 }
 
 /** What is left to show of a pack that the catalogue has dropped. */
-export function savedFields({ ingredients, form, aic }: KnownMedicine, t: TFunction): SheetField[] {
+export function savedFields(medicine: KnownMedicine, t: TFunction): SheetField[] {
+  const { form, aic } = medicine;
   return fieldsOf(
     ['ingredient', 'form', 'aic'],
-    { ingredient: joinKnown(ingredients, ' + '), form, aic },
+    { ingredient: describeIngredients(medicine, t), form, aic },
     t,
   );
 }

@@ -10,6 +10,11 @@ export function isAtcCode(code: string): boolean {
   return ATC_CODE.test(code);
 }
 
+/** The classes that hold only fixed combinations. */
+export function isCombinationClass(code: string): boolean {
+  return /^(A10BD|C03E|C07[B-F]|C09[BD]|C10B|J05AR|M05BB|N01BB5|N02AJ|R03A[KL])/.test(code);
+}
+
 /** The codes from the root of the tree down to this one. */
 export function atcLineage(code: string): string[] {
   if (code === UNCLASSIFIED) return [code];

@@ -11,9 +11,13 @@ import { Screen } from '@/components/ui/Screen';
 import { SearchField } from '@/components/ui/SearchField';
 import { StateView } from '@/components/ui/StateView';
 import { useLookup } from '@/hooks/useLookup';
-import { readInteractions } from '@/services/catalogue/interactions';
+import {
+  interactsWith,
+  lacksIngredients,
+  readInteractions,
+} from '@/services/catalogue/interactions';
 import type { Medicine } from '@/services/catalogue/medicine';
-import { capitalise, collapseSpaces, fold } from '@/utils/text';
+import { capitalise } from '@/utils/text';
 import { InteractionCard } from './InteractionCard';
 
 interface MedicineInteractionsProps {
@@ -26,7 +30,7 @@ export function MedicineInteractions({ medicine }: MedicineInteractionsProps) {
   const { substances } = medicine;
   const [filter, setFilter] = useState('');
   const load = useLookup(readInteractions, substances);
-  const wanted = fold(collapseSpaces(filter));
+  const wanted = filter.trim();
 
   function whyEmpty(isCovered: boolean) {
     if (substances.length === 0) return t('interactions.noIngredients');
@@ -51,7 +55,7 @@ export function MedicineInteractions({ medicine }: MedicineInteractionsProps) {
         >
           <List
             key={wanted}
-            items={interactions.filter(({ other }) => other.includes(wanted))}
+            items={interactions.filter((interaction) => interactsWith(interaction, wanted))}
             keyOf={({ other }) => other}
             renderItem={(interaction) => (
               <InteractionCard title={capitalise(interaction.other)} verdict={interaction}>
@@ -71,6 +75,9 @@ export function MedicineInteractions({ medicine }: MedicineInteractionsProps) {
                   label={t('check.againstOthers')}
                   onPress={() => router.push({ pathname: '/check', params: { aic: medicine.aic } })}
                 />
+                {lacksIngredients(medicine) && (
+                  <Banner tone="amber" text={t('interactions.lacksIngredients')} />
+                )}
                 {interactions.length > 0 && uncovered.length > 0 && (
                   <Banner
                     tone="grey"

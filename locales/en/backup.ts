@@ -7,7 +7,7 @@ export const backup = {
   imported: 'Backup imported',
   failed: 'That did not work',
   added: 'Added or updated: {{counts}}.',
-  nothingNew: 'It held nothing to add. What you deleted after making it stays deleted.',
+  nothingNew: 'It held nothing to add. What you deleted after the backup stays deleted.',
   removed_one: '{{count, number}} entry was removed, as it had been deleted there.',
   removed_other: '{{count, number}} entries were removed, as they had been deleted there.',
   count: {
@@ -27,6 +27,8 @@ export const backup = {
     cabinetItem_other: '{{count, number}} cabinet items',
     history_one: '{{count, number}} history entry',
     history_other: '{{count, number}} history entries',
+    lostText_one: '{{count, number}} other version of a note',
+    lostText_other: '{{count, number}} other versions of notes',
   },
   problem: {
     notOurs: 'This file is not an Albarello backup. Nothing was changed.',

@@ -20,4 +20,5 @@ export const favourites = {
   medicines_other: '{{count, number}} medicines',
   deleteLabelText: 'It is removed from all your favourites. The medicines stay.',
   labelHasWarnings: '{{name}}, has warnings',
+  unlabelled: '{{name}} removed from {{label}}',
 };

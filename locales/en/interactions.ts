@@ -11,4 +11,6 @@ export const interactions = {
   partlyCovered: 'Not covered by the source: {{substances}}',
   caveat:
     'No source lists every interaction. Ask a doctor or pharmacist before you start, stop or change a medicine.',
+  lacksIngredients:
+    'This is a combination, but the catalogue names only one of its ingredients. The interactions of the others are missing.',
 };

@@ -48,4 +48,5 @@ export const sheet = {
   shortageEnd: 'Expected end: {{date}}',
   surcharge: 'Patient pays {{price}} above the reference price',
   noSurcharge: 'Within the reference price',
+  otherIngredients: 'other ingredients not known',
 };

@@ -8,7 +8,7 @@ export const backup = {
   failed: 'Operazione non riuscita',
   added: 'Aggiunti o aggiornati: {{counts}}.',
   nothingNew:
-    'Non c’era nulla da aggiungere. Ciò che hai eliminato dopo averlo creato resta eliminato.',
+    'Non c’era nulla da aggiungere. Ciò che hai eliminato dopo il backup resta eliminato.',
   removed_one: '{{count, number}} elemento è stato rimosso, perché lì era stato eliminato.',
   removed_other: '{{count, number}} elementi sono stati rimossi, perché lì erano stati eliminati.',
   count: {
@@ -28,6 +28,8 @@ export const backup = {
     cabinetItem_other: '{{count, number}} prodotti negli armadietti',
     history_one: '{{count, number}} voce di cronologia',
     history_other: '{{count, number}} voci di cronologia',
+    lostText_one: '{{count, number}} altra versione di un appunto',
+    lostText_other: '{{count, number}} altre versioni di appunti',
   },
   problem: {
     notOurs: 'Questo file non è un backup di Albarello. Nulla è stato modificato.',

@@ -9,7 +9,7 @@ export const check = {
   pairs_other: '{{count, number}} interazioni tra questi farmaci',
   worst: 'Livello più alto: {{severity}}',
   noPairs:
-    'Questa fonte non riporta coppie tra questi farmaci. Ciò non prova che associarli sia sicuro.',
+    'In questa fonte non figura un’interazione tra questi farmaci. Ciò non prova che associarli sia sicuro.',
   duplicates: 'Lo stesso principio attivo è in più farmaci',
   unchecked: 'Non verificabili: {{names}}.',
   local:

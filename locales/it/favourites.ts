@@ -20,4 +20,5 @@ export const favourites = {
   medicines_other: '{{count, number}} farmaci',
   deleteLabelText: 'Sarà tolta da tutti i preferiti. I farmaci restano.',
   labelHasWarnings: '{{name}}, con avvisi',
+  unlabelled: '{{name}} rimosso da {{label}}',
 };

@@ -11,4 +11,6 @@ export const interactions = {
   partlyCovered: 'La fonte non tratta: {{substances}}',
   caveat:
     'Nessuna fonte riporta tutte le interazioni. Chiedi al medico o al farmacista prima di iniziare, sospendere o cambiare un farmaco.',
+  lacksIngredients:
+    'È un’associazione, ma il prontuario ne indica un solo principio attivo. Mancano le interazioni degli altri.',
 };

@@ -48,4 +48,5 @@ export const sheet = {
   shortageEnd: 'Fine presunta: {{date}}',
   surcharge: 'Differenza a carico dell’assistito: {{price}}',
   noSurcharge: 'Entro il prezzo di riferimento',
+  otherIngredients: 'altri principi attivi non noti',
 };

@@ -39,7 +39,7 @@ export const vocabulary = {
   formFamily: {
     tablet: 'Compresse',
     capsule: 'Capsule',
-    granules: 'Granuli e polveri',
+    granules: 'Granulati, granuli e polveri',
     oralLiquid: 'Liquidi orali',
     mouth: 'Bocca e gola',
     injection: 'Iniettabili e infusioni',

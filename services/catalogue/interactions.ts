@@ -1,8 +1,11 @@
+import { everyNameOf } from '@/constants/substanceSynonyms';
 import { SEVERITIES, type Severity } from '@/constants/vocabulary';
+import { isCombinationClass } from '@/utils/atcCode';
 import { compareText, groupBy, unique, uniqueBy } from '@/utils/collections';
+import { collapseSpaces, fold } from '@/utils/text';
 import type { Catalogue } from './catalogue';
 import { isOneOf, type Condition } from './database';
-import type { Substance } from './medicine';
+import type { Medicine, Substance } from './medicine';
 
 export interface InteractionRule {
   ruleId: number;
@@ -67,6 +70,22 @@ export async function readCovered({ database }: Catalogue, names: string[]): Pro
     [JSON.stringify(names)],
   );
   return new Set(rows.map(({ value }) => value));
+}
+
+/** A fixed combination of which the catalogue names only one ingredient. */
+export function lacksIngredients({
+  atcCode,
+  substances,
+}: Pick<Medicine, 'atcCode' | 'substances'>): boolean {
+  return substances.length === 1 && isCombinationClass(atcCode ?? '');
+}
+
+export function interactsWith({ other }: Interaction, typed: string): boolean {
+  const wanted = fold(collapseSpaces(typed));
+  // What is typed may be a whole ingredient, salt and all.
+  return everyNameOf(other).some(
+    (name) => name.includes(wanted) || ` ${wanted} `.includes(` ${name} `),
+  );
 }
 
 export function uncoveredOf(substances: Substance[], covered: Set<string>): string[] {

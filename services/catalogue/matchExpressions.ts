@@ -4,7 +4,7 @@ import { allOf, where, type Condition } from './database';
 import type { WordSearch } from './listing';
 
 /** A letter before each token says where it stood. FTS5's own columns double the index and are slower. */
-export const TAGS = { lead: 'l', name: 'n', pack: 'p', ingredients: 'i' };
+export const TAGS = { lead: 'l', name: 'n', pack: 'p', strength: 's', ingredients: 'i' };
 
 /** `leafletWords` has a ready list for each prefix of this length. */
 const LEAFLET_PREFIX_LENGTH = 3;
@@ -40,6 +40,9 @@ export function wordsIn(field: 'name' | 'ingredients', text: string): WordSearch
   const all = terms.length === 1 ? oneInField : `(${oneInField}) AND ${eachSomewhere}`;
 
   const leads = leadExpressions(text);
+  // "50" can be a strength or a number of tablets. A pack text's first number is most often its strength.
+  const dose = terms.find(({ spellings }) => isNumber(spellings[0]));
+  if (dose) leads.unshift(`(${leads[0]} AND ${termExpression(dose, [TAGS.strength])})`);
   const tiers = [...leads.map((lead) => `${lead} AND ${all}`), all].map((tier, position) =>
     position === 0 ? tier : `(${tier}) NOT ${leads[position - 1]}`,
   );

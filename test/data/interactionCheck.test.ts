@@ -34,6 +34,15 @@ test.each([
   expect((await check(...codes)).pairs.map(({ severity }) => severity)).toEqual(severities);
 });
 
+test.each([
+  ['cobicistat', '042815023', '027208014'],
+  ['enalapril', '027135019', '023638012'],
+])('%s, which the register leaves out of %s, is still checked', async (ingredientA, ...codes) => {
+  expect((await check(...codes)).pairs).toContainEqual(
+    expect.objectContaining({ ingredientA, severity: 'major' }),
+  );
+});
+
 test('XALATAN is not checked', async () => {
   expect(await check(COUMADIN, XALATAN)).toEqual({
     pairs: [],

@@ -67,6 +67,12 @@ test.each([
   expect((await check('alfa', composition)).unchecked).toMatchObject([{ substances }]);
 });
 
+test('a combination with only one ingredient on record is named as not checked', async () => {
+  const combination = aKnownMedicine({ ingredients: ['alfa'], atcCode: 'C09BA02' });
+
+  expect((await checkInteractions(await aCatalogue(), [combination])).unchecked).toHaveLength(1);
+});
+
 test('only lists with a pair or a duplicate are marked', async () => {
   const lists = {
     pair: ['alfa', 'beta'],

@@ -63,7 +63,7 @@ export function readName(cell: string): string {
 
 export function readPackText(cell: string): string {
   const unquoted = cell.replace(/^["?]/, '').replace(/(?:"|(?<=[a-z)%])\?)(\s*-)?(?=\s)/i, ' -');
-  return readName(collapseSpaces(unquoted));
+  return readName(collapseSpaces(unquoted).replace(/(\d ?)\?g\b/gi, '$1µg'));
 }
 
 /** A slash joins ingredients, except in a strain ("RA 27/3") or a unit ("51% M/M"). */

@@ -2,7 +2,8 @@ import path from 'node:path';
 import type { Dataset, Pack } from '@/scripts/builder/dataset';
 import { openTable, type Cells } from '@/scripts/builder/input/csvTable';
 import { InputError, readingAt } from '@/scripts/support/command';
-import { findDate, readPriceCents, textOrNull } from './cells';
+import { findDate, readIngredients, readPriceCents, textOrNull } from './cells';
+import { completeFrom } from './combinations';
 import { listedPack } from './listedPack';
 import { readAtcCode } from './register';
 
@@ -46,6 +47,7 @@ export function readClassList(file: string, dataset: Dataset, medicineClass: 'A'
     const [name, ...packText] = row.nameAndPack.split('*');
     const pack = listedPack(dataset, { ...row, name, pack: packText.join(' ') });
     applyIfNewer(pack, row, listDate);
+    completeFrom(pack, readIngredients(row.ingredients));
     pack.class = medicineClass;
     pack.ssnReimbursed = true;
     if (pack.groupId) dataset.groupLabels.set(pack.groupId, row.groupLabel);

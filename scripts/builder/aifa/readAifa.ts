@@ -2,6 +2,7 @@ import path from 'node:path';
 import type { Dataset, Progress } from '@/scripts/builder/dataset';
 import { findFiles } from '@/scripts/builder/input/files';
 import { InputError } from '@/scripts/support/command';
+import { completeCombinations } from './combinations';
 import { readClassList, readTransparencyList } from './priceLists';
 import { readAtcList, readIngredientList, readRegister } from './register';
 import { readShortages } from './shortages';
@@ -43,4 +44,5 @@ export function readAifa(folder: string, dataset: Dataset, progress: Progress): 
   read('transparency', readTransparencyList);
   read('shortages', readShortages);
   read('veterinary', readVeterinaryList);
+  completeCombinations(dataset);
 }

@@ -1,10 +1,14 @@
+import { USUAL_NAMES } from '@/constants/substanceSynonyms';
 import type { Substance } from '@/services/catalogue/medicine';
 import { unique, uniqueBy } from '@/utils/collections';
 import { fold } from '@/utils/text';
 import { FILLER_WORDS, MINERALS, SALT_WORDS } from './saltWords';
-import { USUAL_NAMES } from './synonyms';
 
 const LINKING_WORDS = ['di', 'acido'];
+/** Combinations that the register writes as one ingredient. */
+const UNSEPARATED: Record<string, string[] | undefined> = {
+  'sacubitril valsartan': ['sacubitril', 'valsartan'],
+};
 
 /** The register names salts, while interactions and notes name substances. */
 export function resolveSubstance(ingredient: string): Substance {
@@ -26,7 +30,8 @@ export function resolveSubstance(ingredient: string): Substance {
 }
 
 export function substancesOf(ingredients: string[]): Substance[] {
-  return uniqueBy(ingredients.map(resolveSubstance), ({ listedAs }) => listedAs);
+  const names = ingredients.flatMap((name) => UNSEPARATED[name.toLowerCase()] ?? name);
+  return uniqueBy(names.map(resolveSubstance), ({ listedAs }) => listedAs);
 }
 
 /** Equal for two lists of the same substances, whatever their salts or order. */

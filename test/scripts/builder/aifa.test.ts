@@ -120,6 +120,25 @@ describe('the register', () => {
   });
 });
 
+test.each([
+  ['WARFARIN E DIGOSSINA', ['WARFARIN SODICO', 'DIGOSSINA']],
+  ['WARFARIN E DIURETICI', ['WARFARIN SODICO']],
+  ['DIGOSSINA', ['WARFARIN SODICO']],
+])('under the ATC class "%s", a pack registered as warfarin alone has %j', (label, ingredients) => {
+  const digoxin = registerRow({
+    CODICE_AIC: '099000010',
+    PA_ASSOCIATI: 'DIGOSSINA',
+    CODICE_ATC: 'C01AA05',
+  });
+
+  const pack = packFrom({
+    [REGISTER]: csv(registerRow(), digoxin),
+    'aifa/atc.csv': csv({ CODICE_ATC: 'B01AA03', DESCRIZIONE: label }),
+  });
+
+  expect(pack?.ingredients).toEqual(ingredients);
+});
+
 describe('price lists', () => {
   test.each([
     ['31-07-2026', 400, '2026-12-15'],

@@ -36,7 +36,7 @@ test.each([
   ['?5 MG COMPRESSE?  98 COMPRESSE', '5 MG COMPRESSE - 98 COMPRESSE'],
   ['"5 MG COMPRESSE" 98 COMPRESSE', '5 MG COMPRESSE - 98 COMPRESSE'],
   ['protezione dell?ago', "protezione dell'ago"],
-  ['88 ?g polvere', '88 ?g polvere'],
+  ['88 ?g polvere', '88 µg polvere'],
   ['<5 MG COMPRESSE> 14 COMPRESSE', '<5 MG COMPRESSE> 14 COMPRESSE'],
 ])('the pack text %s reads as %s', (cell, text) => {
   expect(readPackText(cell)).toBe(text);

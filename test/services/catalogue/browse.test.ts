@@ -35,6 +35,7 @@ test("two spellings of a firm's name are one manufacturer", async () => {
 test.each<[string, Partial<Pack>, number]>([
   ['a reimbursed salt', { ingredients: ['ALFA CLORIDRATO'], ssnReimbursed: true }, 1],
   ['a listed combination', { ingredients: ['GAMMA', 'BETA'], ssnReimbursed: true }, 1],
+  ['an injection with lidocaine', { ingredients: ['ALFA', 'LIDOCAINA'], ssnReimbursed: true }, 1],
   ['a pack not known to be reimbursed', { ingredients: ['ALFA'] }, 0],
   ['half of a listed combination', { ingredients: ['BETA'], ssnReimbursed: true }, 0],
   [

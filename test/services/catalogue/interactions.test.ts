@@ -1,6 +1,6 @@
 import type { InteractionSource } from '@/scripts/builder/dataset';
 import { substancesOf } from '@/scripts/builder/substances/resolveSubstance';
-import { readInteractions } from '@/services/catalogue/interactions';
+import { interactsWith, readInteractions } from '@/services/catalogue/interactions';
 import { aPack, catalogueOf } from '@/test/support/catalogues';
 import { anInteraction } from '@/test/support/interactions';
 
@@ -43,6 +43,15 @@ test.each([
 
   expect(interactions.map(({ other }) => other)).toEqual(others);
 });
+
+test.each(['ossico', 'OXICODONE', 'ossicodone cloridrato'])(
+  'the filter "%s" keeps ossicodone',
+  async (typed) => {
+    const { interactions } = await interactionsOf(['ALFA'], anInteraction('alfa', 'ossicodone'));
+
+    expect(interactsWith(interactions[0], typed)).toBe(true);
+  },
+);
 
 test('the part of a combination that the source lacks is named', async () => {
   const { uncovered } = await interactionsOf(['ALFA', 'GAMMA'], anInteraction('alfa', 'beta'));

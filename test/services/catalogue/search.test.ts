@@ -20,6 +20,8 @@ describe('matching', () => {
     ['alfa 50 µg', '50 MCG'],
     ['ÀLFA mg/ml', '10 MG/ML'],
     ['500 alfa', '500 MG'],
+    ['alfa 50 mcg cpr', '50 MICROGRAMMI COMPRESSE'],
+    ['alfa 25000 ui', '25.000 U.I.'],
   ])('"%s" finds the pack "%s"', async (text, pack) => {
     expect(await found(text, [{ name: 'ALFA', pack }])).toEqual(['ALFA']);
   });
@@ -27,6 +29,7 @@ describe('matching', () => {
   test.each([
     ['alfa 5 mg', '2,5 MG'],
     ['alfa 5', '50 MG'],
+    ['alfa 1 g', '120 MG GUSTO FRAGOLA, 1 FLACONE'],
     ['alfa 125', '0.125 MG'],
     ['compresse', 'COMPRESSE'],
   ])('"%s" does not find the pack "%s"', async (text, pack) => {
@@ -36,6 +39,19 @@ describe('matching', () => {
   test.each(['co-alfa', 'co alfa', 'coalfa'])('"%s" finds a hyphenated name', async (text) => {
     expect(await found(text, [{ name: 'CO-ALFA' }])).toEqual(['CO-ALFA']);
   });
+
+  test.each(['fentanyl', 'fentanil e naloxone'])(
+    '"%s" finds a pack by its ingredients',
+    async (text) => {
+      expect(
+        await found(
+          text,
+          [{ name: 'ALFA', ingredients: ['FENTANIL CITRATO', 'NALOXONE'] }],
+          'ingredient',
+        ),
+      ).toEqual(['ALFA']);
+    },
+  );
 
   test('a search by ingredient ignores names', async () => {
     const packs = [{ name: 'WARFARIN' }, { name: 'ALFA', ingredients: ['WARFARIN SODICO'] }];
@@ -94,6 +110,15 @@ describe('order', () => {
       expect(await found('a', [{ name: 'AA', category }, { name: 'AB' }])).toEqual(['AB', 'AA']);
     },
   );
+
+  test('a number that is the strength comes before one that is the count', async () => {
+    const packs = [
+      { name: 'ALFA A', pack: '25 MG, 50 COMPRESSE' },
+      { name: 'ALFA B', pack: '50 MG, 30 COMPRESSE' },
+    ];
+
+    expect(await found('alfa 50', packs)).toEqual(['ALFA B', 'ALFA A']);
+  });
 
   test('withdrawn packs come last', async () => {
     expect(await found('a', [{ name: 'AA', marketed: false }, { name: 'AB' }])).toEqual([

@@ -3,7 +3,7 @@ const TABLE = `
 acetilcisteina = acetylcysteine = n-acetil-l-cisteina
 acido acetilsalicilico = acetilsalicilato
 acido alendronico = alendronato
-acido ascorbico = ascorbato
+acido ascorbico = ascorbato = vitamina c
 acido carglumico = carglumic acid
 acido clavulanico = clavulanato
 acido clodronico = clodronato = clodronic acid
@@ -19,6 +19,7 @@ acido zoledronico = zoledronato = zoledronic acid
 adrenalina = epinefrina = adrenalinum
 amifampridina = amifampridine
 amorolfina = amorolfine
+aprepitant = fosaprepitant
 azatioprina = azathioprine
 baclofene = baclofen
 benzoilperossido = benzoil perossido = benzoile perossido = benzoperossido
@@ -39,14 +40,18 @@ cefpodoxima = cefpodoxime
 ceftazidima = ceftazidima con
 cefuroxima = acetossietilcefuroxima
 certolizumab = certolizumab pegol
+cianocobalamina = vitamina b12
 citisina = citisiniclina
 clobetasolo = clobetasol
+colecalciferolo = vitamina d = vitamina d3
 desametasone = dexametasone
 doxorubicina = doxorubicin
+ertugliflozin = ertugliflozin acido l-piroglutammico
 estradiolo = estradiolo 17-beta
 exemestane = exemestano
 fenazone = phenazone
 fentanil = fentanyl
+ferro = maltobionato
 fluconazolo = fluconazole
 gabapentin = gabapentina
 granisetron = granisetrone
@@ -73,6 +78,7 @@ naprossene = naproxene
 nomegestrolo = nomegestrol
 noradrenalina = norepinefrina
 ofloxacina = ofloxacin
+omega polienoici = omega polienoici (esteri etilici di acidi grassi polinsaturi) = omega-3-triglycerides incl. other esters and acids = acidi omega 3 esteri etilici 90 = omega 3 polinsaturi
 ondansetron = ondansetrone
 ossibuprocaina = oxibuprocaina
 ossibutinina = oxibutinina
@@ -101,9 +107,16 @@ umeclidinio = umeclidino
 virus della rosolia ceppo wistar ra 27/3 (vivo,attenuato) = virus della rosolia ceppo wistar ra 27
 `;
 
+const ROWS = TABLE.trim()
+  .split('\n')
+  .map((line) => line.split(' = '));
+
 export const USUAL_NAMES = new Map(
-  TABLE.trim()
-    .split('\n')
-    .map((line) => line.split(' = '))
-    .flatMap(([usual, ...others]) => others.map((other) => [other, usual])),
+  ROWS.flatMap(([usual, ...others]) => others.map((other) => [other, usual])),
 );
+
+const ROWS_BY_USUAL_NAME = new Map(ROWS.map((names) => [names[0], names]));
+
+export function everyNameOf(usualName: string): string[] {
+  return ROWS_BY_USUAL_NAME.get(usualName) ?? [usualName];
+}
