@@ -6,8 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { List } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
-import { useRecords } from '@/hooks/useRecords';
-import { newestFirst } from '@/services/records/historyCap';
+import { useAllNotes } from '@/hooks/useAllNotes';
 
 // More than three lines can show, and far less than the phone would otherwise lay out.
 const PREVIEW_LENGTH = 300;
@@ -15,15 +14,15 @@ const PREVIEW_LENGTH = 300;
 export default function NotesRoute() {
   const { t } = useTranslation();
   const router = useRouter();
-  const notes = [...useRecords('note')].sort(newestFirst);
+  const notes = useAllNotes();
 
   return (
     <Screen title={t('notes.title')}>
       <UserDataGate>
         <List
           items={notes}
-          keyOf={({ id }) => id}
-          renderItem={({ medicine, medicineKey, text }) => (
+          keyOf={({ medicineKey }) => medicineKey}
+          renderItem={({ medicine, medicineKey, text, hasLostText }) => (
             <PackCard
               product={medicine}
               onPress={() => router.push(`/medicine/${medicineKey}/note`)}
@@ -31,6 +30,11 @@ export default function NotesRoute() {
               <AppText variant="small" colour="grey" numberOfLines={3}>
                 {text.slice(0, PREVIEW_LENGTH)}
               </AppText>
+              {hasLostText && (
+                <AppText variant="label" colour="amber">
+                  {t('notes.hasOtherVersion')}
+                </AppText>
+              )}
             </PackCard>
           )}
           empty={<StateView icon="pencil" title={t('notes.empty')} hint={t('notes.emptyHint')} />}

@@ -18,6 +18,8 @@ export const MAX_CABINET_ITEMS = 500;
 export const MAX_PRODUCT_NAME_LENGTH = 80;
 /** Of an item's quantity, and of the days that it lasts once opened. */
 export const MAX_COUNT = 999;
+/** Anything later is a slip of the finger. */
+export const MAX_YEARS_TO_EXPIRY = 10;
 export const REMINDER_HOUR = 9;
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 export const MAX_REMINDERS = 60;

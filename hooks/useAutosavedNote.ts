@@ -14,7 +14,10 @@ export function useAutosavedNote(medicine: KnownMedicine) {
   const [draft, setDraft] = useState<NoteDraft>();
   const [savedDraft, setSavedDraft] = useState<NoteDraft>();
   const [hasFailed, setHasFailed] = useState(false);
-  const isSaved = draft === undefined || draft === savedDraft;
+  const { text } = draft ?? stored;
+  // A note that arrived from another device may have replaced a draft that was already saved.
+  const isSaved =
+    draft === undefined || (draft === savedDraft && text.trim() === stored.text.trim());
 
   async function flush(): Promise<boolean> {
     if (isSaved) return true;
@@ -35,12 +38,12 @@ export function useAutosavedNote(medicine: KnownMedicine) {
   useAppState('away', flush);
 
   return {
-    text: (draft ?? stored).text,
-    lostTexts: stored.lostTexts,
+    text,
+    lostTexts: stored.lostTexts.filter((lost) => lost !== text),
     isSaved,
     hasFailed,
     flush,
-    setText: (text: string) => setDraft({ text, editedBy: (draft ?? stored).editedBy }),
+    setText: (typed: string) => setDraft({ text: typed, editedBy: (draft ?? stored).editedBy }),
     followStoredNote: () => setDraft(undefined),
   };
 }

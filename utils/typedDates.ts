@@ -20,7 +20,8 @@ export function readTypedExpiry(typed: string): Expiry | null {
   if (parts.length < 2) return null;
 
   const [year, ...monthThenDay] = parts[0].length === 4 ? parts : parts.reverse();
-  const fullYear = year.length === 2 ? `20${year}` : year;
+  // With a day, the year must be whole: 27-03-31 is printed both year first and day first.
+  const fullYear = year.length === 2 && parts.length === 2 ? `20${year}` : year;
   const expiry = [fullYear, ...monthThenDay.map((part) => part.padStart(2, '0'))].join('-');
   return expiry.startsWith('20') && isExpiry(expiry) ? expiry : null;
 }

@@ -23,7 +23,8 @@ export function SyncSection() {
   function nextStep() {
     const turnOn = () => attempt(engine.turnOn());
     if (problem === 'accountChanged') return { label: t('sync.useAccount'), onPress: turnOn };
-    if (problem === 'signedOut') return { label: t('common.retry'), onPress: turnOn };
+    if (problem === 'signedOut')
+      return { label: t('common.retry'), onPress: () => engine.signIn() };
     return { label: t(problem ? 'common.retry' : 'sync.now'), onPress: () => engine.syncNow() };
   }
 

@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { MAX_COUNT, MAX_LOT_LENGTH, MAX_PRODUCT_NAME_LENGTH } from '@/constants/limits';
+import {
+  MAX_COUNT,
+  MAX_LOT_LENGTH,
+  MAX_PRODUCT_NAME_LENGTH,
+  MAX_YEARS_TO_EXPIRY,
+} from '@/constants/limits';
 import type { CustomType } from '@/constants/vocabulary';
 import type { ContentOf } from '@/services/records/schemas';
 import type { MedicineReference } from '@/services/userData/savedMedicines';
@@ -55,7 +60,9 @@ export function readItemForm(form: ItemForm, pack: MedicineReference | undefined
     .object({
       customName: pack ? ignored : productName,
       quantity: count,
-      expiry: expiryDate,
+      expiry: expiryDate.refine(
+        (date) => parseInt(date, 10) <= parseInt(today, 10) + MAX_YEARS_TO_EXPIRY,
+      ),
       lot: lotNumber,
       openedOn: form.isOpened ? day.refine((opened) => opened <= today) : ignored,
       lastsDays: form.isOpened ? count : ignored,

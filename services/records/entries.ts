@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/services/storage';
 import { chunked } from '@/utils/collections';
 import { parseJson } from '@/utils/json';
-import { FORMAT, isRecord, type AnyRecord } from './schemas';
+import { FORMAT, isRecord, localSchema, type AnyRecord } from './schemas';
 
 const KEY_PREFIX = 'albarello:record:';
 /** Each batch is a trip to the native side, which lets screens draw in between. */
@@ -10,19 +10,12 @@ const BATCH_SIZE = 250;
 /** iOS moves a value that shrinks to this length, and loses it if the app dies meanwhile. */
 const IOS_INLINE_LENGTH = 1024;
 
-const localSchema = z.object({
-  /** Of the reminder on a cabinet item's last day. */
-  notifId: z.string().optional(),
-  /** Texts of a note that lost to an edit made elsewhere at the same time. */
-  lostTexts: z.array(z.string()).optional(),
-});
 const entrySchema = z.object({
   format: z.literal(FORMAT),
   record: z.custom<AnyRecord>(isRecord),
   local: localSchema.optional(),
 });
 
-/** What stays on this device: never pushed, never exported. */
 export type LocalData = z.infer<typeof localSchema>;
 
 export interface Entry {

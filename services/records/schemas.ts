@@ -77,6 +77,14 @@ const CONTENT = {
     .refine((item) => item.medicine ?? item.customName),
 };
 
+/** What stays on this device: never pushed, never exported. */
+export const localSchema = z.object({
+  /** Of the reminder on a cabinet item's last day. */
+  notifId: z.string().optional(),
+  /** Texts of a note that lost to an edit made without seeing them. */
+  lost: z.object({ medicineKey, medicine: savedMedicine, texts: z.array(z.string()) }).optional(),
+});
+
 const header = z.object({
   id: z.string().min(1).max(64),
   type: z.string(),

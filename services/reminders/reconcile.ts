@@ -1,8 +1,9 @@
 import type { TFunction } from 'i18next';
+import { EXPIRING_SOON_DAYS } from '@/constants/limits';
 import { readCabinets } from '@/services/cabinets/items';
 import type { LocalData } from '@/services/records/entries';
 import type { RecordStore } from '@/services/records/recordStore';
-import { toDay } from '@/utils/expiry';
+import { addDays, toDay } from '@/utils/expiry';
 import type { Reminders } from './reminders';
 import { reminderIdOf, wantedReminders } from './wantedReminders';
 
@@ -14,14 +15,20 @@ export async function reconcileReminders(
 ): Promise<void> {
   const scheduled = await reminders.scheduledIds();
   const now = store.environment.now();
-  const items = readCabinets(store.live('cabinet'), store.live('cabinetItem'), toDay(now)).flatMap(
+  const today = toDay(now);
+  const items = readCabinets(store.live('cabinet'), store.live('cabinetItem'), today).flatMap(
     (cabinet) => cabinet.items,
   );
   const wanted = wantedReminders(items, now, t);
 
+  // Android may fire late, so today's reminder stays after 09:00 for as long as it has items.
+  const dueDays = [today, addDays(today, EXPIRING_SOON_DAYS)];
+  const keptIds = wanted.map(({ id }) => id);
+  if (items.some(({ lastDay }) => dueDays.includes(lastDay))) keptIds.push(reminderIdOf(today));
+
   // Cancelling first keeps the total under the system's limit.
   for (const notifId of scheduled) {
-    if (!wanted.some(({ id }) => id === notifId)) await reminders.cancel(notifId);
+    if (!keptIds.includes(notifId)) await reminders.cancel(notifId);
   }
   // Android can lose an alarm and still list it, so every one is scheduled again.
   const notifIds = new Map<string, string | null>();

@@ -11,6 +11,7 @@ import {
   describePair,
   describeUnchecked,
 } from '@/services/interactionWording';
+import { describeIngredients } from '@/services/sheetFields';
 import type { KnownMedicine } from '@/services/userData/savedMedicines';
 import { unique } from '@/utils/collections';
 import { formatDate } from '@/utils/format';
@@ -63,20 +64,26 @@ export async function labelPrintout(
   const rows = medicines.map((medicine) => [
     medicine.name,
     medicine.pack,
-    medicine.ingredients.join(' + ') || t('common.notKnown'),
+    describeIngredients(medicine, t) ?? t('common.notKnown'),
     ...(hasNotes ? [notes.get(medicine.aic) ?? ''] : []),
   ]);
+
+  const report = await checkInteractions(catalogue, medicines);
+  // A message that has to be shortened still says that there are warnings.
+  const summary = [
+    t('favourites.medicines', { count: medicines.length }),
+    formatDate(t, today),
+    report.pairs.length > 0 && t('check.pairs', { count: report.pairs.length }),
+    report.duplicates.length > 0 && t('check.duplicates'),
+  ];
 
   return {
     ...provenanceOf(catalogue.meta, t),
     title: t('share.listTitle', { name }),
-    subtitle: `${t('favourites.medicines', { count: medicines.length })} · ${formatDate(t, today)}`,
+    subtitle: summary.filter(Boolean).join(' · '),
     blocks: [
       { kind: 'table', columns: hasNotes ? [...columns, t('notes.title')] : columns, rows },
-      ...underHeading(
-        t('share.warnings'),
-        warningBlocks(await checkInteractions(catalogue, medicines), t),
-      ),
+      ...underHeading(t('share.warnings'), warningBlocks(report, t)),
     ],
   };
 }

@@ -1,8 +1,8 @@
-import type { Entry, LocalData } from '@/services/records/entries';
+import type { Entry } from '@/services/records/entries';
 import { surplusHistory } from '@/services/records/historyCap';
 import type { RecordStore } from '@/services/records/recordStore';
 import type { AnyRecord } from '@/services/records/schemas';
-import { unique } from '@/utils/collections';
+import { keepingLostText } from './lostTexts';
 
 /** Last writer wins. Ties go the same way on every device: a deletion first, then by content. */
 export function beats(a: AnyRecord, b: AnyRecord | undefined): boolean {
@@ -22,28 +22,16 @@ export function winners(records: AnyRecord[]): AnyRecord[] {
   return [...best.values()];
 }
 
-/** Keeps this device's text of a note when the winner was written without having seen it. */
-function localDataAfter(
-  store: RecordStore,
-  winner: AnyRecord,
-  installId: string,
-): LocalData | undefined {
-  const local = store.entry(winner.id)?.local;
-  const note = store.find('note', winner.id);
-  const ourLastEditIn = ({ editedBy }: AnyRecord) => editedBy?.[installId] ?? 0;
-  if (!note || ourLastEditIn(note) <= ourLastEditIn(winner)) return local;
-  if ('text' in winner && winner.text === note.text) return local;
-  return { ...local, lostTexts: unique([...(local?.lostTexts ?? []), note.text]) };
-}
-
 /** Stores the records that beat the local ones, as they are, and returns them. Limits never apply. */
 export async function mergeInto(store: RecordStore, incoming: AnyRecord[]): Promise<AnyRecord[]> {
-  const installId = await store.environment.readInstallId();
   let entries: Entry[] = [];
   await store.write(() => {
-    entries = winners(incoming)
-      .filter((record) => beats(record, store.entry(record.id)?.record))
-      .map((record) => ({ record, local: localDataAfter(store, record, installId) }));
+    entries = winners(incoming).flatMap((record) => {
+      const ours = store.entry(record.id);
+      return beats(record, ours?.record)
+        ? keepingLostText({ record, local: ours?.local }, ours?.record)
+        : [];
+    });
     return entries;
   });
   // History past the cap was not kept.

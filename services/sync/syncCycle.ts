@@ -24,7 +24,8 @@ export class SyncCycle {
       : this.store.all().filter((record) => !this.inCloud.has(record)).length;
   }
 
-  async run(): Promise<SkipReason[]> {
+  /** `mayUpload` is asked after the pull, during which the user can turn sync off. */
+  async run(mayUpload = () => true): Promise<SkipReason[]> {
     const { cursor, isEverything, skipped, ...pulled } = await this.cloud.pull(this.cursor);
     const records = pulled.records.map((remote) => this.localTwinOf(remote) ?? remote);
     await mergeInto(this.store, records);
@@ -36,7 +37,7 @@ export class SyncCycle {
       if (local && !this.inCloud.has(local) && !beats(local, remote)) this.inCloud.add(local);
     }
 
-    if (this.countUnsent() !== 0) {
+    if (this.countUnsent() !== 0 && mayUpload()) {
       const everything = this.store.all();
       await this.cloud.push(everything);
       for (const record of everything) this.inCloud.add(record);

@@ -57,6 +57,10 @@ export class SyncEngine {
   /** Also accepts whichever account is signed in now. */
   async turnOn(): Promise<void> {
     await this.saveSettings({ ...SYNC_OFF, isOn: true });
+    await this.signIn();
+  }
+
+  async signIn(): Promise<void> {
     // A refusal leaves the cloud signed out, which the cycle reports.
     await this.cloud.signIn().catch(() => {});
     await this.syncNow();
@@ -87,10 +91,9 @@ export class SyncEngine {
       await this.saveSettings({ ...this.state.settings, account });
     if (this.state.settings.account !== account) return 'accountChanged';
 
-    const [skipped] = await this.cycle.run();
-    if (skipped) return skipped;
+    const skipped = await this.cycle.run(() => this.state.settings.isOn);
     await this.saveSettings({ ...this.state.settings, lastSyncAt: this.store.environment.now() });
-    return null;
+    return skipped.at(0) ?? null;
   }
 
   // Memory first, so that turning sync off takes hold even while a cycle is saving its own result.

@@ -1,6 +1,6 @@
 import { MAX_LABELS } from '@/constants/limits';
 import { derivedId } from '@/services/records/derivedId';
-import { remove, save } from '@/services/records/edits';
+import { remove, save, type Undo } from '@/services/records/edits';
 import type { RecordStore } from '@/services/records/recordStore';
 import type { RecordOf } from '@/services/records/schemas';
 import { Refusal } from '@/services/refusal';
@@ -86,11 +86,16 @@ export function attachLabel(
   labelId: string,
 ): Promise<void> {
   const id = derivedId('labelLink', medicineKey, labelId);
-  return save(store, [{ id, type: 'labelLink', medicineKey, labelId }]);
+  // Saved again, the favourite outlives an earlier removal on a device that has not synced yet.
+  const favourite = store.find('favourite', derivedId('favourite', medicineKey));
+  return save(store, [
+    { id, type: 'labelLink', medicineKey, labelId },
+    ...(favourite ? [favourite] : []),
+  ]);
 }
 
-export async function detachLabel(store: RecordStore, aic: string, label: Label): Promise<void> {
-  await remove(
+export function detachLabel(store: RecordStore, aic: string, label: Label): Promise<Undo> {
+  return remove(
     store,
     linksOf(store, label).filter(({ medicineKey }) => medicineKey === aic),
   );

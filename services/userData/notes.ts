@@ -1,6 +1,8 @@
 import { MAX_NOTE_LENGTH } from '@/constants/limits';
 import { derivedId } from '@/services/records/derivedId';
 import { edited, tombstoned } from '@/services/records/edits';
+import type { Entry } from '@/services/records/entries';
+import { newestFirst } from '@/services/records/historyCap';
 import type { RecordStore } from '@/services/records/recordStore';
 import type { AnyRecord } from '@/services/records/schemas';
 import { Refusal } from '@/services/refusal';
@@ -22,8 +24,41 @@ export function readNote(store: RecordStore, aic: string) {
   return {
     text: store.find('note', id)?.text ?? '',
     editedBy: entry?.record.editedBy,
-    lostTexts: entry?.local?.lostTexts ?? [],
+    lostTexts: entry?.local?.lost?.texts ?? [],
   };
+}
+
+/** Newest first, including a deleted note that has a lost text to restore. */
+export function listNotes(store: RecordStore) {
+  const records = store.all().filter(({ type }) => type === 'note');
+  return records.sort(newestFirst).flatMap(({ id }) => {
+    const note = store.find('note', id);
+    const lost = store.entry(id)?.local?.lost;
+    const about = note ?? lost;
+    return about ? { ...about, text: note?.text ?? '', hasLostText: lost !== undefined } : [];
+  });
+}
+
+function withLostTexts({ record, local }: Entry, change: (texts: string[]) => string[]): Entry {
+  const texts = change(local?.lost?.texts ?? []);
+  return {
+    record,
+    local: {
+      ...local,
+      lost: local?.lost && texts.length > 0 ? { ...local.lost, texts } : undefined,
+    },
+  };
+}
+
+function changeLostTexts(
+  store: RecordStore,
+  aic: string,
+  change: (texts: string[]) => string[],
+): Promise<void> {
+  return store.write(() => {
+    const entry = store.entry(noteIdOf(aic));
+    return entry ? [withLostTexts(entry, change)] : [];
+  });
 }
 
 /** An empty text deletes the note. */
@@ -43,22 +78,16 @@ export async function saveNote(
       ...draft.editedBy,
       [installId]: Math.max(store.environment.now(), lastEdit + 1),
     };
-    if (text.trim() !== '')
-      return [edited(store, { id, type: 'note', editedBy, text, ...referenceTo(medicine) })];
-    return store.find('note', id) ? [tombstoned(store, { id, type: 'note', editedBy })] : [];
+    if (text.trim() === '')
+      return store.find('note', id) ? [tombstoned(store, { id, type: 'note', editedBy })] : [];
+
+    const entry = edited(store, { id, type: 'note', editedBy, text, ...referenceTo(medicine) });
+    return [withLostTexts(entry, (texts) => texts.filter((lost) => lost !== text))];
   });
 }
 
-function setLostTexts(store: RecordStore, aic: string, lostTexts: string[]): Promise<void> {
-  return store.writeLocal(new Map([[noteIdOf(aic), { lostTexts }]]));
-}
-
 export function discardLostText(store: RecordStore, aic: string, text: string): Promise<void> {
-  return setLostTexts(
-    store,
-    aic,
-    readNote(store, aic).lostTexts.filter((lost) => lost !== text),
-  );
+  return changeLostTexts(store, aic, (texts) => texts.filter((lost) => lost !== text));
 }
 
 /** Swaps the two texts, so that restoring one never loses the other. */
@@ -67,8 +96,8 @@ export async function restoreLostText(
   medicine: KnownMedicine,
   text: string,
 ): Promise<void> {
-  const note = readNote(store, medicine.aic);
-  if (note.text !== '') await setLostTexts(store, medicine.aic, [...note.lostTexts, note.text]);
-  await saveNote(store, medicine, { text, editedBy: note.editedBy });
-  await discardLostText(store, medicine.aic, text);
+  const current = readNote(store, medicine.aic);
+  if (current.text !== '')
+    await changeLostTexts(store, medicine.aic, (texts) => [...texts, current.text]);
+  await saveNote(store, medicine, { text, editedBy: current.editedBy });
 }

@@ -35,6 +35,15 @@ test.each([
   expect(days()).toEqual(expected);
 });
 
+test("today's reminder is not cancelled while it may still fire late", async () => {
+  const { clock, reconcile, days } = await reconciled([{ expiry: '2027-01' }]);
+
+  clock.moment = '2027-01-31T09:01';
+  await reconcile();
+
+  expect(days()).toEqual(['2027-01-31']);
+});
+
 test("one reminder names all of its day's items", async () => {
   const { reminders } = await reconciled([
     { customName: 'A', expiry: '2027-03' },

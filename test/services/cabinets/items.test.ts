@@ -36,6 +36,7 @@ test.each<[keyof ItemForm, string]>([
   ['quantity', '0'],
   ['quantity', '1,5'],
   ['expiry', '13/28'],
+  ['expiry', '03/82'],
   ['openedOn', '08/01/2027'],
   ['lastsDays', ''],
 ])('a %s of "%s" is the one invalid field', (field, typed) => {

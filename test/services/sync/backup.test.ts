@@ -1,9 +1,11 @@
 import { TestStore } from '@/dev/standIns/testStore';
 import { Entitlements } from '@/services/entitlements';
 import { exportBackup, importBackup } from '@/services/sync/backup';
+import { readNote } from '@/services/userData/notes';
 import { aCabinet } from '@/test/support/cabinets';
 import { aFile, FakeFiles } from '@/test/support/fakeFiles';
-import { openStore } from '@/test/support/stores';
+import { aKnownMedicine, openStore, writeNote } from '@/test/support/stores';
+import { twoDevices } from '@/test/support/syncedDevice';
 
 async function aBackup() {
   const { store } = await aCabinet([{}]);
@@ -27,6 +29,18 @@ test.each([
   await importBackup(target, aFile(resave(text)));
 
   expect(target.all()).toEqual(source.all());
+});
+
+test("a backup's note that loses to a later one is kept to be restored", async () => {
+  const [medicine, files] = [aKnownMedicine(), new FakeFiles()];
+  const { a, b } = await twoDevices();
+  await writeNote(a.store, medicine, 'From the old phone');
+  await exportBackup(a.store, files);
+  await writeNote(b.store, medicine, 'x');
+
+  await importBackup(b.store, aFile(files.sharedText));
+
+  expect(readNote(b.store, medicine.aic).lostTexts).toEqual(['From the old phone']);
 });
 
 test('a backup carries nothing that belongs to the device', async () => {

@@ -1,9 +1,10 @@
 import { save } from '@/services/records/edits';
 import { beats, mergeInto } from '@/services/sync/merge';
 import { readRecordFile, writeRecordFile } from '@/services/sync/recordFile';
+import { starMedicine, unstarMedicine } from '@/services/userData/favourites';
 import { clearHistory, recordQuery } from '@/services/userData/history';
-import { createLabel, deleteLabel, labelsIn } from '@/services/userData/labels';
-import { readNote, restoreLostText } from '@/services/userData/notes';
+import { attachLabel, createLabel, deleteLabel, labelsIn } from '@/services/userData/labels';
+import { listNotes, readNote, restoreLostText } from '@/services/userData/notes';
 import { aKnownMedicine, labelMedicines, writeNote } from '@/test/support/stores';
 import { twoDevices } from '@/test/support/syncedDevice';
 
@@ -49,6 +50,18 @@ test('a favourite given different labels on two offline devices has both', async
   );
 });
 
+test('a label given after another device removed the favourite keeps it', async () => {
+  const { a, b, syncBoth } = await twoDevices();
+  await starMedicine(a.store, ALFA);
+  await syncBoth();
+  await unstarMedicine(a.store, ALFA.aic);
+
+  await attachLabel(b.store, ALFA.aic, await createLabel(b.store, 'Papà'));
+  await syncBoth();
+
+  expect(labelsIn(a.store)[0].medicineKeys).toEqual(new Set([ALFA.aic]));
+});
+
 describe('one note', () => {
   async function editedOnBoth(laterText: string) {
     const devices = await twoDevices();
@@ -68,6 +81,12 @@ describe('one note', () => {
       expect(readNote(a.store, ALFA.aic)).toMatchObject({ text, lostTexts: ['Earlier'] });
     },
   );
+
+  test('beaten by a deletion is still listed, to be restored', async () => {
+    const { a } = await editedOnBoth('');
+
+    expect(listNotes(a.store)).toMatchObject([{ medicineKey: ALFA.aic, hasLostText: true }]);
+  });
 
   test('restored on the device that lost is restored on the other', async () => {
     const { a, b, syncBoth } = await editedOnBoth('Later');
