@@ -1,4 +1,4 @@
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { DefaultTheme, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
@@ -33,9 +33,11 @@ export default function AppLayout() {
   return (
     <AppProviders>
       <StatusBar style="auto" />
-      <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
-      />
+      <ThemeProvider
+        value={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: palette.page } }}
+      >
+        <Stack screenOptions={{ headerShown: false }} />
+      </ThemeProvider>
     </AppProviders>
   );
 }

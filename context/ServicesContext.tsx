@@ -16,7 +16,7 @@ export interface Services extends StoreEnvironment, Outlets {
   appVersion: string | undefined;
   openDatabase(): Promise<Database>;
   /** The phone's languages, most preferred first. */
-  languageTags: string[];
+  readLanguageTags(): string[];
   openSettings(): void;
   hapticTick(): void;
   CameraView: ComponentType<CameraViewProps>;

@@ -5,7 +5,7 @@ import type { Services } from '@/context/ServicesContext';
 import { phoneServices } from '@/services/device/phoneServices';
 import { FileSyncStore } from '@/services/sync/fileSyncStore';
 import { registerRootComponent } from 'expo';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { openBrowserDatabase } from './browser/browserDatabase';
 import { browserFiles, browserPrinter } from './browser/browserOutlets';
 import { SampleCameraView } from './browser/SampleCameraView';
@@ -37,6 +37,9 @@ const inBrowser: Services = {
   cameraPermission: alwaysGranted,
   reminders: new MemoryReminders(alwaysGranted),
 };
+
+// react-native-web lacks the variant that queues.
+AccessibilityInfo.announceForAccessibilityWithOptions ??= () => {};
 
 const devActions = {
   'Refund cabinets': () => billing.setOwned('cabinets', false),

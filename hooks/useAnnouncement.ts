@@ -4,6 +4,6 @@ import { AccessibilityInfo } from 'react-native';
 /** Has the screen reader say a message when it appears or changes. */
 export function useAnnouncement(message: string | null | undefined): void {
   useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
+    if (message) AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   }, [message]);
 }

@@ -9,7 +9,7 @@ import { useAttempt } from './useAttempt';
 type ItemContent = Omit<ContentOf<'cabinetItem'>, 'cabinetId'>;
 
 /** With no cabinet yet, the first item brings one. It also brings the request for notifications. */
-export function useSaveItem() {
+export function useSaveItem({ saysWhere }: { saysWhere: boolean }) {
   const { t } = useTranslation();
   const { editor } = useCabinets();
   const { permission, ask } = useReminderPermission();
@@ -20,7 +20,7 @@ export function useSaveItem() {
     const name = cabinet?.name ?? t('cabinets.defaultName');
     const cabinetId = cabinet?.id ?? (await editor.createCabinet(name));
     await editor.saveItem({ ...content, cabinetId }, id);
-    showToast({ message: t('cabinets.savedIn', { name }) });
+    if (saysWhere) showToast({ message: t('cabinets.savedIn', { name }) });
     if (id === undefined && !permission?.granted && permission?.canAskAgain) void ask();
   }
 

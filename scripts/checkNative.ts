@@ -80,5 +80,5 @@ runCommand(async () => {
   const read = prebuildInCopy();
   checkAndroid(read);
   checkIos(read);
-  console.log('Both native projects ask for what the app needs, and nothing more.');
+  console.log('The generated native projects have the expected permissions and entitlements.');
 });

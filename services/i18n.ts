@@ -6,13 +6,16 @@ import { it } from '@/locales/it';
 
 const resources = { en: { translation: en }, it: { translation: it } };
 
-/** Speaks the first of the phone's languages that we have, or else English. */
+/** The first of the phone's languages that we have. Any other gets English words in its own formats. */
+export function languageAmong(languageTags: string[]): string {
+  return languageTags.find((tag) => tag.split('-')[0] in resources) ?? languageTags[0];
+}
+
 export function createI18n(languageTags: string[]): i18n {
-  const spoken = languageTags.find((tag) => tag.split('-')[0] in resources);
   const instance = createInstance();
   void instance.init({
     resources,
-    lng: spoken ?? languageTags[0],
+    lng: languageAmong(languageTags),
     fallbackLng: 'en',
     initAsync: false,
     // React escapes what it shows, and so does the code that writes HTML.

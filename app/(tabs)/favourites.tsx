@@ -50,7 +50,9 @@ export default function FavouritesTab() {
           key={selected?.id}
           items={selected?.medicines ?? all}
           keyOf={({ aic }) => aic}
-          renderItem={(medicine) => <FavouriteCard medicine={medicine} labels={lists} />}
+          renderItem={(medicine) => (
+            <FavouriteCard medicine={medicine} labels={lists} shownUnder={selected} />
+          )}
           header={
             <>
               <CorruptRecordsNotice />

@@ -30,7 +30,7 @@ export function IndexRail({ letters, onChoose }: IndexRailProps) {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={t('browse.index')}
       aria-valuetext={letters[position]}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

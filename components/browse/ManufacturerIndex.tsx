@@ -1,11 +1,10 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { useRouter } from 'expo-router';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row } from '@/components/ui/Row';
 import { RowList } from '@/components/ui/RowList';
 import { StateView } from '@/components/ui/StateView';
+import { useJump } from '@/hooks/useJump';
 import type { Manufacturer } from '@/services/catalogue/manufacturers';
 import { unique } from '@/utils/collections';
 import { initialOf } from '@/utils/text';
@@ -18,7 +17,7 @@ interface ManufacturerIndexProps {
 export function ManufacturerIndex({ manufacturers }: ManufacturerIndexProps) {
   const { t } = useTranslation();
   const router = useRouter();
-  const list = useRef<FlashListRef<Manufacturer>>(null);
+  const { list, jumpTo } = useJump<Manufacturer>();
   const initials = manufacturers.map(({ name }) => initialOf(name));
 
   if (manufacturers.length === 0) return <StateView icon="industry" title={t('browse.nothing')} />;
@@ -41,7 +40,7 @@ export function ManufacturerIndex({ manufacturers }: ManufacturerIndexProps) {
       </View>
       <IndexRail
         letters={unique(initials)}
-        onChoose={(letter) => list.current?.scrollToIndex({ index: initials.indexOf(letter) })}
+        onChoose={(letter) => jumpTo({ index: initials.indexOf(letter) })}
       />
     </View>
   );

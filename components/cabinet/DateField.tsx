@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { useToday } from '@/hooks/useToday';
@@ -28,7 +28,7 @@ export function DateField({ unit, ...field }: DateFieldProps) {
   const understood = readTypedExpiry(field.value);
   const shown = understood ?? today;
   // The picker has no month mode. From the 15th, turning the month never spills into another.
-  const pickerDay = unit === 'month' ? `${monthOf(shown)}-15` : shown;
+  const pickerDate = dayjs(unit === 'month' ? `${monthOf(shown)}-15` : shown).toDate();
 
   function pick(date: Date) {
     // Android's picker is a dialog that has just closed, while that of iOS stays in the form.
@@ -39,6 +39,8 @@ export function DateField({ unit, ...field }: DateFieldProps) {
   function togglePicker() {
     Keyboard.dismiss();
     setIsPicking(!isPicking);
+    // The wheels of iOS report only a change, so the date that they open on is entered now.
+    if (Platform.OS === 'ios' && field.value === '') pick(pickerDate);
   }
 
   return (
@@ -48,7 +50,7 @@ export function DateField({ unit, ...field }: DateFieldProps) {
         placeholder={t(`cabinets.placeholder.${unit}`)}
         hint={understood === null ? undefined : formatDate(t, lastDayOf(understood))}
         maxLength={MAX_TYPED_LENGTH}
-        keyboardType="numbers-and-punctuation"
+        keyboardType={Platform.OS === 'android' ? 'phone-pad' : 'numbers-and-punctuation'}
         autoCorrect={false}
       >
         <IconButton
@@ -62,7 +64,8 @@ export function DateField({ unit, ...field }: DateFieldProps) {
         <DateTimePicker
           mode="date"
           display="spinner"
-          value={dayjs(pickerDay).toDate()}
+          value={pickerDate}
+          style={styles.wheels}
           onValueChange={(_, date) => pick(date)}
           onDismiss={() => setIsPicking(false)}
         />
@@ -70,3 +73,7 @@ export function DateField({ unit, ...field }: DateFieldProps) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  wheels: { alignSelf: 'center' },
+});

@@ -29,7 +29,7 @@ export function ItemEditor({ start, existing }: ItemEditorProps) {
   const goBack = useGoBack();
   const today = useToday();
   const { cabinets, isEditable } = useCabinets();
-  const saveItem = useSaveItem();
+  const saveItem = useSaveItem({ saysWhere: start.cabinetId === undefined });
   const deleteItem = useDeleteItem();
   const [untouched] = useState(() => formOf(start, today));
   const [form, setForm] = useState(untouched);

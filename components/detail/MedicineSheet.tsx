@@ -12,6 +12,7 @@ import { useUserData } from '@/context/UserDataContext';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useScrolledTitle } from '@/hooks/useScrolledTitle';
 import type { Medicine } from '@/services/catalogue/medicine';
+import { describeSubstances } from '@/services/catalogue/related';
 import { recordView } from '@/services/userData/history';
 import { PersonalActions } from './PersonalActions';
 import { PriceCard } from './PriceCard';
@@ -26,10 +27,12 @@ interface MedicineSheetProps {
 
 export function MedicineSheet({ medicine }: MedicineSheetProps) {
   const { barTitle, onScroll } = useScrolledTitle(medicine.name);
-  const { store } = useUserData();
+  const { store, loading } = useUserData();
   const { attempt } = useAttempt();
 
-  useEffect(() => void attempt(recordView(store, medicine)), [attempt, store, medicine]);
+  useEffect(() => {
+    if (loading.status === 'ready') void attempt(recordView(store, medicine));
+  }, [attempt, store, loading, medicine]);
 
   return (
     <GradientScreen
@@ -47,6 +50,11 @@ export function MedicineSheet({ medicine }: MedicineSheetProps) {
             <AppText selectable colour="onHeader">
               {medicine.pack}
             </AppText>
+            {medicine.substances.length > 0 && (
+              <AppText variant="value" colour="onHeader" numberOfLines={2}>
+                {describeSubstances(medicine)}
+              </AppText>
+            )}
             <MedicineBadges medicine={medicine} />
           </GradientHeading>
           <ScannedBox />

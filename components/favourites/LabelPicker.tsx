@@ -59,43 +59,41 @@ export function LabelPicker({ medicine, onClose }: LabelPickerProps) {
   }
 
   return (
-    <>
-      <Sheet
-        title={t('favourites.labels')}
-        height="65%"
-        onClose={onClose}
-        footer={
-          <Pair>
-            <Button
-              look="tinted"
-              tone="red"
-              label={t('favourites.unstar')}
-              onPress={removeAndClose}
+    <Sheet
+      title={t('favourites.labels')}
+      height="65%"
+      onClose={onClose}
+      footer={
+        <Pair>
+          <Button
+            look="tinted"
+            tone="red"
+            label={t('favourites.unstar')}
+            onPress={removeAndClose}
+          />
+          <Button label={t('common.done')} onPress={onClose} />
+        </Pair>
+      }
+    >
+      <BottomSheetFlatList
+        data={labels}
+        renderItem={({ item }) => renderLabel(item)}
+        ListHeaderComponent={
+          <>
+            <AppText variant="small" colour="grey">
+              {t('favourites.pickerHint', { name: medicine.name })}
+            </AppText>
+            <Row
+              icon="plus"
+              tone="green"
+              title={t('favourites.newLabel')}
+              trailing={null}
+              onPress={() => setIsNaming(true)}
             />
-            <Button label={t('common.done')} onPress={onClose} />
-          </Pair>
+          </>
         }
-      >
-        <BottomSheetFlatList
-          data={labels}
-          renderItem={({ item }) => renderLabel(item)}
-          ListHeaderComponent={
-            <>
-              <AppText variant="small" colour="grey">
-                {t('favourites.pickerHint', { name: medicine.name })}
-              </AppText>
-              <Row
-                icon="plus"
-                tone="green"
-                title={t('favourites.newLabel')}
-                trailing={null}
-                onPress={() => setIsNaming(true)}
-              />
-            </>
-          }
-          contentContainerStyle={styles.rows}
-        />
-      </Sheet>
+        contentContainerStyle={styles.rows}
+      />
       {isNaming && (
         <NamePrompt
           title={t('favourites.newLabel')}
@@ -103,7 +101,7 @@ export function LabelPicker({ medicine, onClose }: LabelPickerProps) {
           onClose={() => setIsNaming(false)}
         />
       )}
-    </>
+    </Sheet>
   );
 }
 

@@ -50,6 +50,6 @@ export function MedicineCard({ medicine, children, ...touchable }: MedicineCardP
 }
 
 const styles = StyleSheet.create({
-  facts: { alignItems: 'flex-end' },
+  facts: { alignItems: 'flex-end', justifyContent: 'flex-end' },
   origin: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 2 },
 });

@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Scanner } from '@/components/scanner/Scanner';
@@ -6,7 +7,6 @@ import { SearchResults } from '@/components/search/SearchResults';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { StateView } from '@/components/ui/StateView';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
 import type { OnPackFound } from '@/hooks/useScan';
 import { useTypedQuery } from '@/hooks/useTypedQuery';
 
@@ -23,7 +23,8 @@ export function MedicinePicker({ method, onPick, onClose }: MedicinePickerProps)
   const { t } = useTranslation();
   const { query, setQuery, queryToRun } = useTypedQuery();
   const [isScanning, setIsScanning] = useState(method === 'scan');
-  useAndroidBack(onClose);
+  // Going back, by button or by swipe, closes the picker and not the screen that opened it.
+  usePreventRemove(true, onClose);
 
   if (isScanning) return <Scanner onFound={onPick} onClose={onClose} />;
   return (

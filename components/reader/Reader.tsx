@@ -1,5 +1,4 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -8,6 +7,7 @@ import { MarkedText } from '@/components/ui/MarkedText';
 import { Screen } from '@/components/ui/Screen';
 import { SPACE } from '@/constants/theme';
 import { useFindInText } from '@/hooks/useFindInText';
+import { useJump } from '@/hooks/useJump';
 import type { Prose } from '@/services/catalogue/documents';
 import { bestHit } from '@/utils/findInText';
 import { FindBar } from './FindBar';
@@ -34,7 +34,7 @@ function wordsToFind({ paragraphs }: Prose, query: string): string {
 export function Reader({ title, prose, openAt, footer, children }: ReaderProps) {
   const { t } = useTranslation();
   const { paragraphs, headings } = prose;
-  const list = useRef<FlashListRef<string>>(null);
+  const { list, jumpTo } = useJump<string>();
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [showsSections, setShowsSections] = useState(false);
   const find = useFindInText(paragraphs, () => wordsToFind(prose, openAt));
@@ -44,16 +44,16 @@ export function Reader({ title, prose, openAt, footer, children }: ReaderProps) 
     if (!current || !isLaidOut) return;
     // The same fraction of paragraph and screen line up, so a hit shows however tall its paragraph.
     const viewPosition = current.start / paragraphs[current.paragraph].length;
-    void list.current?.scrollToIndex({
+    void jumpTo({
       index: current.paragraph,
       viewPosition,
       viewOffset: (2 * viewPosition - 1) * HIT_MARGIN,
     });
   }, [current, isLaidOut, paragraphs]);
 
-  function jumpTo(index: number) {
+  function openSection(index: number) {
     setShowsSections(false);
-    void list.current?.scrollToIndex({ index });
+    void jumpTo({ index });
   }
 
   function renderParagraph(text: string, index: number) {
@@ -97,7 +97,11 @@ export function Reader({ title, prose, openAt, footer, children }: ReaderProps) 
         onLoad={() => setIsLaidOut(true)}
       />
       {showsSections && (
-        <SectionsSheet prose={prose} onChoose={jumpTo} onClose={() => setShowsSections(false)} />
+        <SectionsSheet
+          prose={prose}
+          onChoose={openSection}
+          onClose={() => setShowsSections(false)}
+        />
       )}
     </Screen>
   );

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { CabinetsProvider } from '@/context/CabinetsContext';
@@ -6,6 +5,7 @@ import { CatalogueProvider } from '@/context/CatalogueContext';
 import { EntitlementsProvider } from '@/context/EntitlementsContext';
 import { LanguageProvider } from '@/context/LanguageContext';
 import { RemindersProvider } from '@/context/RemindersContext';
+import { SheetsProvider } from '@/context/SheetsContext';
 import { SyncProvider } from '@/context/SyncContext';
 import { ToastProvider } from '@/context/ToastContext';
 import { UserDataProvider } from '@/context/UserDataContext';
@@ -22,8 +22,7 @@ export function AppProviders({ children }: PropsWithChildren) {
                 <CabinetsProvider>
                   <RemindersProvider>
                     <SyncProvider>
-                      {/* Sheets are drawn here, so every other provider must stand outside it. */}
-                      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                      <SheetsProvider>{children}</SheetsProvider>
                     </SyncProvider>
                   </RemindersProvider>
                 </CabinetsProvider>

@@ -1,5 +1,5 @@
 import type { BottomTabNavigationOptions } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
@@ -22,7 +22,8 @@ export function TabSlot({ icon, options, isActive, onPress }: TabSlotProps) {
 
   return (
     <Touchable
-      role="tab"
+      // VoiceOver has no trait for "tab".
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-label={options.tabBarAccessibilityLabel ?? options.title}
       aria-selected={isActive}
       accessibilityShowsLargeContentViewer

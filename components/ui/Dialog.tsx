@@ -35,7 +35,7 @@ export function Dialog({ title, onClose, onShow, confirm, children }: DialogProp
         style={[styles.scrim, { backgroundColor: palette.scrim }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.centre}>
-          <View aria-modal style={[styles.dialog, { backgroundColor: palette.card }]}>
+          <View style={[styles.dialog, { backgroundColor: palette.card }]}>
             <AppText role="heading" variant="title">
               {title}
             </AppText>

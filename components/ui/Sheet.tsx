@@ -1,10 +1,11 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, RADIUS, SPACE } from '@/constants/theme';
-import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useCoverScreens } from '@/context/SheetsContext';
 import { usePalette } from '@/hooks/usePalette';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
@@ -26,13 +27,24 @@ export function Sheet({ title, onClose, height = '90%', footer, children }: Shee
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
+  const isFocused = useIsFocused();
+  const close = useEffectEvent(onClose);
 
+  useCoverScreens();
   useEffect(() => {
     Keyboard.dismiss();
     modal.current?.present();
   }, []);
 
-  useAndroidBack(onClose);
+  useEffect(() => {
+    // A reminder or a link can open another screen, which the sheet would still cover.
+    if (!isFocused) close();
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  }, [isFocused]);
 
   return (
     <BottomSheetModal
@@ -49,7 +61,6 @@ export function Sheet({ title, onClose, height = '90%', footer, children }: Shee
       onDismiss={() => modal.current && onClose()}
     >
       <View
-        aria-modal
         onAccessibilityEscape={onClose}
         style={[styles.sheet, { backgroundColor: palette.card, paddingBottom: bottom }]}
       >

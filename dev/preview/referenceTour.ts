@@ -54,9 +54,6 @@ async function searching(visitor: Visitor) {
   await visitor.type(t('search.field'), 'acidita');
   await visitor.see('acidità');
   await look('search-leaflet');
-  await visitor.press(t('folders.save'));
-  await look('name-prompt');
-  await visitor.press(t('common.save'));
   await visitor.press('acidità');
   await look('detail');
   await visitor.press(t('reader.leaflet'));
@@ -64,6 +61,12 @@ async function searching(visitor: Visitor) {
   await look('reader');
   await visitor.press(t('reader.sections'));
   await look('reader-sections');
+
+  await visitor.open('/');
+  await visitor.press('acidita');
+  await visitor.press(t('folders.save'));
+  await look('name-prompt');
+  await visitor.press(t('common.save'));
 }
 
 async function scanning(visitor: Visitor) {

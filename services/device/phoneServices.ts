@@ -15,12 +15,12 @@ import { readInstallId } from './installId';
 import { localReminders } from './localReminders';
 import { onReconnect } from './reconnection';
 
-const languageTags = getLocales().map(({ languageTag }) => languageTag);
+const readLanguageTags = () => getLocales().map(({ languageTag }) => languageTag);
 
 /** The services that need no account and run in Expo Go, so both entry points use them. */
 export const phoneServices = {
   openDatabase: () => openBundledDatabase(catalogueAsset),
-  languageTags,
+  readLanguageTags,
   appVersion: Constants.expoConfig?.version,
   storage: AsyncStorage,
   now: () => Date.now(),
@@ -35,5 +35,5 @@ export const phoneServices = {
   files: deviceFiles,
   printer: devicePrinter,
   copyText: setStringAsync,
-  reminders: localReminders(createI18n(languageTags).t('reminders.title')),
+  reminders: localReminders(createI18n(readLanguageTags()).t('reminders.title')),
 };

@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { press, search, startApp, type } from '@/test/support/phone';
+import { openTab, press, search, startApp, type } from '@/test/support/phone';
 
 async function star(name: string) {
   await search(name);
@@ -20,7 +20,7 @@ test('4. two interacting favourites under "Home" show a banner that opens the pa
   await press('Done');
   await press('Back');
 
-  await press('Favourites', 'tab');
+  await openTab('Favourites');
   await press('Home', 'radio');
   await press('1 interaction among these medicines');
 

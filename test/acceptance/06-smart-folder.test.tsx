@@ -1,5 +1,5 @@
 import { screen } from 'expo-router/testing-library';
-import { press, search, startApp, type } from '@/test/support/phone';
+import { openTab, press, search, startApp, type } from '@/test/support/phone';
 
 function totalAndNames() {
   return screen
@@ -20,7 +20,7 @@ test('6. a smart folder for a lactose-free leaflet search opens the same results
   await type('Choose a name', 'Headache');
   await press('Save');
 
-  await press('More', 'tab');
+  await openTab('More');
   await press('Smart folders');
   expect(screen.getByRole('button', { name: 'Headache' })).toHaveTextContent(
     new RegExp(searched[0]),

@@ -1,5 +1,6 @@
-import { screen } from 'expo-router/testing-library';
-import { aPhone, press, startApp } from '@/test/support/phone';
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { ScrollView } from 'react-native';
+import { aPhone, press, startApp, wait } from '@/test/support/phone';
 import { SAMPLE } from '@/test/support/sample';
 
 test('the ATC tree leads level by level to a medicine', async () => {
@@ -23,6 +24,17 @@ test.each([
   await press(action, 'link');
 
   expect(phone.openUrl).toHaveBeenCalledWith(url);
+});
+
+test('the index rail jumps to a letter without animation, which would land elsewhere', async () => {
+  await startApp('/manufacturers');
+
+  fireEvent(screen.getByLabelText('Alphabetical index'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'increment' },
+  });
+  await wait(300);
+
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ x: 0, y: 100, animated: false });
 });
 
 test('a contact action without data is hidden', async () => {

@@ -31,7 +31,10 @@ test('a price comes with the date of its list', async () => {
 });
 
 test('an Italian phone gets Italian prices', async () => {
-  await startApp(`/medicine/${SAMPLE.warfarin}`, { ...aPhone(), languageTags: ['de-IT', 'it-IT'] });
+  await startApp(`/medicine/${SAMPLE.warfarin}`, {
+    ...aPhone(),
+    readLanguageTags: () => ['de-IT', 'it-IT'],
+  });
 
   expect(screen.getByText('3,10 €')).toBeVisible();
 });

@@ -73,6 +73,19 @@ test('Undo brings a removed favourite back with its label', async () => {
   expect(screen.getByRole('button', { name: 'FLUVARINA' })).toHaveTextContent(/Home/);
 });
 
+test("removing a medicine under one label leaves it in another's list", async () => {
+  const phone = aPhone();
+  await labelSamples(phone, 'Mamma', [SAMPLE.aspirin]);
+  await labelSamples(phone, 'Papà', [SAMPLE.aspirin, SAMPLE.warfarin]);
+  await startApp('/favourites', phone);
+  await press('Mamma', 'radio');
+
+  fireEvent(screen.getByRole('button', { name: 'CARDOSALIX' }), 'accessibilityAction');
+  await press('Papà', 'radio');
+
+  expect(screen.getByText('1 interaction among these medicines')).toBeVisible();
+});
+
 test('a label with warnings shows them on its chip, from "All"', async () => {
   await startWithLabel([SAMPLE.warfarin, SAMPLE.aspirin]);
 

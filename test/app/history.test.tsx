@@ -1,5 +1,5 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
-import { press, search, startApp, wait } from '@/test/support/phone';
+import { openTab, press, search, startApp, wait } from '@/test/support/phone';
 
 test('typing alone records nothing', async () => {
   await startApp();
@@ -40,7 +40,7 @@ test('Clear all empties the history', async () => {
   await startApp();
   await search('fluva');
   fireEvent(screen.getByLabelText('Search medicines'), 'submitEditing');
-  await press('More', 'tab');
+  await openTab('More');
   await press('History');
 
   await press('Clear all');

@@ -66,6 +66,17 @@ test('leaving a note that cannot be saved asks first', async () => {
   expect(screen.getByText('Leave without saving?')).toBeVisible();
 });
 
+test('Detail does not show a note that could not be read as absent', async () => {
+  const phone = aPhone();
+  phone.storage.failsToRead = true;
+
+  await startApp(`/medicine/${SAMPLE.warfarin}`, phone);
+
+  expect(screen.getByText(/Add a note|could not be read/)).toHaveTextContent(
+    'What you saved could not be read',
+  );
+});
+
 test('the counter says when the limit is reached', async () => {
   await typeNote('x'.repeat(10_000));
 

@@ -1,5 +1,6 @@
-import { act, screen } from 'expo-router/testing-library';
+import { act, screen, testRouter } from 'expo-router/testing-library';
 import { AccessibilityInfo, BackHandler, StyleSheet } from 'react-native';
+import { moveAppTo } from '@/test/support/appState';
 import { aCabinet } from '@/test/support/cabinets';
 import { aPhone, press, search, startApp, wait } from '@/test/support/phone';
 import { SAMPLE } from '@/test/support/sample';
@@ -41,7 +42,47 @@ test('the number of results is announced', async () => {
 
   await search('digoriva');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('3 results');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    '3 results',
+    { queue: true },
+  );
+});
+
+test('an open sheet hides the screen under it from a screen reader', async () => {
+  await startApp();
+
+  await press('Filters');
+
+  expect(screen.queryByLabelText('Search medicines')).toBeNull();
+});
+
+test('a sheet closes when another screen opens under it', async () => {
+  await startApp();
+  await press('Filters');
+
+  testRouter.push('/about');
+  await wait(1000);
+
+  expect(screen.queryByText('Gluten-free')).toBeNull();
+});
+
+test('going back from the picker keeps the medicines being checked', async () => {
+  await startApp(`/check?aic=${SAMPLE.warfarin}`);
+  await press('Add by search');
+
+  testRouter.back();
+
+  expect(await screen.findByText('FLUVARINA')).toBeVisible();
+});
+
+test('a language chosen in Settings takes hold on return', async () => {
+  const readLanguageTags = jest.fn(() => ['en-GB']);
+  await startApp('/', { ...aPhone(), readLanguageTags });
+
+  readLanguageTags.mockReturnValue(['it-IT']);
+  await moveAppTo('active');
+
+  expect(screen.getByText('Ancora nessuna ricerca')).toBeVisible();
 });
 
 test("Android's back button closes a sheet before it leaves the screen", async () => {

@@ -6,7 +6,7 @@ import { disk } from '@/test/support/doubles/expoFileSystem';
 import { appStore } from '@/test/support/doubles/expoIap';
 import '@/test/support/doubles/expoNotifications';
 import { drive } from '@/test/support/doubles/googleDrive';
-import { press, search, wait } from '@/test/support/phone';
+import { openTab, press, search, wait } from '@/test/support/phone';
 import { SAMPLE } from '@/test/support/sample';
 import '@/index';
 
@@ -102,7 +102,7 @@ test.each([
 
 test('a purchase goes to the app store', async () => {
   await startProductionApp();
-  await press('Cabinets', 'tab');
+  await openTab('Cabinets');
   await press('Unlock in the Store');
 
   await press('Buy Cabinets · 4,99 €');
@@ -114,7 +114,7 @@ test("sync goes to the platform's own cloud", async () => {
   await startProductionApp();
   await search('fluvarina');
   fireEvent(screen.getByLabelText('Search medicines'), 'submitEditing');
-  await press('More', 'tab');
+  await openTab('More');
 
   await press(/^Sync with/, 'switch');
 

@@ -72,6 +72,26 @@ test('another account gets nothing until the user agrees', async () => {
   expect(cloud.files.size).toBe(1);
 });
 
+test('turning sync off during a pull uploads nothing', async () => {
+  const { cloud } = await turnSyncOn({ delayMs: 5000 });
+
+  await press(/^Sync with/, 'switch');
+  await wait(60_000);
+
+  expect(cloud.files.size).toBe(0);
+});
+
+test('signing in again as someone else still asks first', async () => {
+  const { cloud } = await turnSyncOn();
+  cloud.signedInAs = null;
+  await moveAppTo('active');
+
+  cloud.signedInAs = 'other@albarello.example';
+  await press('Try again');
+
+  expect(screen.getByText('Sync with this account')).toBeVisible();
+});
+
 test('an item that arrives gets its reminders', async () => {
   const phone = await turnSyncOn();
   await phone.notificationPermission.ask();
@@ -101,6 +121,15 @@ describe('a note that arrives while one is being typed', () => {
     await typeWhileOneArrives();
 
     expect(screen.getByLabelText('My note')).toHaveDisplayValue('Mine');
+  });
+
+  test('gives way to the text on screen when the editor is left', async () => {
+    const phone = await typeWhileOneArrives();
+
+    await press('Back');
+    await restartApp('/notes', phone);
+
+    expect(screen.getByRole('button', { name: 'FLUVARINA' })).toHaveTextContent(/Mine$/);
   });
 
   test('leaves the losing text to be restored', async () => {

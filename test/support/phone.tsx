@@ -1,5 +1,6 @@
 import { BottomSheetBackdrop, BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
 import { ServicesProvider, type Services } from '@/context/ServicesContext';
 import { MemoryCloud, type CloudFiles } from '@/dev/standIns/memoryCloud';
 import { MemoryReminders } from '@/dev/standIns/memoryReminders';
@@ -29,7 +30,7 @@ export function aPhone(cloudFiles?: CloudFiles) {
     billing: new ScriptedBilling(),
     reminders: new MemoryReminders(notificationPermission),
     openDatabase: async () => sampleDatabase(),
-    languageTags: ['en-GB'],
+    readLanguageTags: () => ['en-GB'],
     ...environment,
     syncStore: new FileSyncStore(cloud, environment.readInstallId),
     onReconnect: jest.fn((_listener: () => void) => () => {}),
@@ -81,6 +82,10 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
   fireEvent.press(await screen.findByRole(role, { name }));
   await wait(FRAME_MS);
   if (screen.UNSAFE_queryAllByType(BottomSheetBackdrop.type).length > 0) await wait(SLIDE_MS);
+}
+
+export function openTab(name: string): Promise<void> {
+  return press(name, Platform.OS === 'ios' ? 'button' : 'tab');
 }
 
 export async function type(label: string, text: string): Promise<void> {
