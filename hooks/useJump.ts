@@ -1,4 +1,4 @@
-import type { FlashListRef, ScrollToIndexParams } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, useRef } from 'react';
 
 export function useJump<Item>() {
@@ -6,7 +6,8 @@ export function useJump<Item>() {
 
   // An animated scroll measures the rows that it passes, which moves its target far away.
   const jumpTo = useCallback(
-    (target: ScrollToIndexParams) => list.current?.scrollToIndex({ ...target, animated: false }),
+    (target: { index: number; viewPosition?: number; viewOffset?: number }) =>
+      list.current?.scrollToIndex({ ...target, animated: false }),
     [],
   );
 

@@ -49,7 +49,7 @@ export function Reader({ title, prose, openAt, footer, children }: ReaderProps) 
       viewPosition,
       viewOffset: (2 * viewPosition - 1) * HIT_MARGIN,
     });
-  }, [current, isLaidOut, paragraphs]);
+  }, [current, isLaidOut, paragraphs, jumpTo]);
 
   function openSection(index: number) {
     setShowsSections(false);
