@@ -50,17 +50,15 @@ export function wordsIn(field: 'name' | 'ingredients', text: string): WordSearch
   return { index: 'medicineWords', all: matching(all), tiers: tiers.map(matching) };
 }
 
-function leafletHas(term: Term): Condition {
-  return where('leafletWords MATCH ?', termExpression(term));
-}
-
 /**
  * FTS5 merges all of a prefix's matches before it returns the first. Spelling the prefix out as
  * the whole words that start with it lets a page stop at its last row.
  */
-function leafletHasSpelledOut(term: Term): Condition {
+function leafletHas(term: Term): Condition {
   const [prefix] = term.spellings;
-  if (!term.isPrefix || prefix.length <= LEAFLET_PREFIX_LENGTH) return leafletHas(term);
+  if (!term.isPrefix || prefix.length <= LEAFLET_PREFIX_LENGTH) {
+    return where('leafletWords MATCH ?', termExpression(term));
+  }
   return where(
     `leafletWords MATCH (
        SELECT coalesce(group_concat('"' || word || '"', ' OR '), '""')
@@ -72,10 +70,6 @@ function leafletHasSpelledOut(term: Term): Condition {
 
 /** All the words, anywhere in the leaflet. */
 export function wordsInLeaflet(text: string): WordSearch {
-  const terms = queryTerms(text);
-  return {
-    index: 'leafletWords',
-    all: allOf(terms.map(leafletHas)),
-    tiers: [allOf(terms.map(leafletHasSpelledOut))],
-  };
+  const all = allOf(queryTerms(text).map(leafletHas));
+  return { index: 'leafletWords', all, tiers: [all] };
 }
