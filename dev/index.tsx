@@ -1,11 +1,11 @@
 import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { AccessibilityInfo, Platform } from 'react-native';
 import catalogueAsset from '@/assets/catalogue.db';
 import { AppRoot } from '@/components/shell/AppRoot';
 import type { Services } from '@/context/ServicesContext';
 import { phoneServices } from '@/services/device/phoneServices';
 import { FileSyncStore } from '@/services/sync/fileSyncStore';
-import { registerRootComponent } from 'expo';
-import { AccessibilityInfo, Platform } from 'react-native';
 import { openBrowserDatabase } from './browser/browserDatabase';
 import { browserFiles, browserPrinter } from './browser/browserOutlets';
 import { SampleCameraView } from './browser/SampleCameraView';

@@ -1,10 +1,10 @@
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { Wrap } from '@/components/ui/Wrap';
 import { PALETTES, SPACE } from '@/constants/theme';
 import type { CameraViewProps } from '@/services/camera';
 import { toCode32 } from '@/utils/code32';
 import { SEPARATOR } from '@/utils/gs1';
-import { StyleSheet, View } from 'react-native';
 
 const SAMPLE_PACKS = {
   'Code 32': toCode32('099014019'),

@@ -1,6 +1,6 @@
-import type { Database, SqlValue } from '@/services/catalogue/database';
 import type initSqlite from '@sqlite.org/sqlite-wasm';
 import { Asset } from 'expo-asset';
+import type { Database, SqlValue } from '@/services/catalogue/database';
 
 declare const sqlite3InitModule: typeof initSqlite;
 

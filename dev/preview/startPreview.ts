@@ -3,14 +3,14 @@ import { createReadStream } from 'node:fs';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import path from 'node:path';
+import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
+import sirv from 'sirv';
+import { sync as which } from 'which';
 import { buildCatalogue } from '@/scripts/builder/buildCatalogue';
 import { InputError } from '@/scripts/support/command';
 import { runExpo } from '@/scripts/support/expo';
 import { PROJECT_ROOT, SAMPLE_DATASET } from '@/scripts/support/paths';
 import { scratchFolder } from '@/scripts/support/scratchFolder';
-import { chromium, type BrowserContextOptions, type Page } from 'playwright-core';
-import sirv from 'sirv';
-import { sync as which } from 'which';
 
 export interface Preview {
   /** A phone-sized page with storage of its own. */

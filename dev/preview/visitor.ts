@@ -1,6 +1,6 @@
-import { createI18n } from '@/services/i18n';
 import type { TFunction } from 'i18next';
 import type { Page } from 'playwright-core';
+import { createI18n } from '@/services/i18n';
 
 type Role = Parameters<Page['getByRole']>[0];
 
