@@ -46,8 +46,8 @@ async function searching(visitor: Visitor) {
   await visitor.press(t('search.didYouMean', { text: 'tensalba' }));
   await look('search');
   await visitor.press(t('filters.title'));
-  await visitor.press(`${t('filters.lactoseFree')}: ${t('common.yes')}`, 'radio');
   await look('filters');
+  await visitor.press(`${t('filters.lactoseFree')}: ${t('common.yes')}`, 'radio');
   await visitor.press(t('common.done'));
 
   await visitor.press(t('search.mode.leaflet'), 'radio');
